@@ -1,0 +1,47 @@
+const path = require('node:path');
+
+// Absolute, so that dev/app.config.js can re-export this file.
+const resolveAsset = (fileName) => path.join(__dirname, 'assets', fileName);
+
+const BRAND_COLOR = '#1E4FA3';
+const APPLICATION_ID = 'app.rehal';
+
+module.exports = {
+    name: 'Rehal',
+    slug: 'rehal',
+    scheme: 'rehal',
+    version: require('./package.json').version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: resolveAsset('icon.png'),
+    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    android: {
+        package: APPLICATION_ID,
+        adaptiveIcon: { foregroundImage: resolveAsset('adaptive-icon.png'), backgroundColor: BRAND_COLOR },
+        // expo-brightness declares this for system-wide brightness. Rehal changes only its own window's.
+        blockedPermissions: ['android.permission.WRITE_SETTINGS'],
+    },
+    web: { favicon: resolveAsset('favicon.png'), lang: 'en-GB', output: 'single' },
+    plugins: [
+        [
+            'expo-camera',
+            {
+                cameraPermission: 'Rehal uses the camera to scan pupils’ attendance codes.',
+                microphonePermission: false,
+                recordAudioAndroid: false,
+            },
+        ],
+        [
+            'expo-splash-screen',
+            {
+                image: resolveAsset('splash-icon.png'),
+                imageWidth: 120,
+                backgroundColor: '#F1F6FD',
+                dark: { backgroundColor: '#0B1222' },
+            },
+        ],
+        '@react-native-community/datetimepicker',
+        'expo-font',
+        'expo-localization',
+    ],
+};

@@ -1,0 +1,7 @@
+import '../src/config/polyfills';
+import { registerRootComponent } from 'expo';
+import { createApp } from '../App';
+import { createEmulatorServices } from './createEmulatorServices';
+import DevSignInPanel from './DevSignInPanel';
+
+registerRootComponent(createApp(createEmulatorServices(), { SignInFooter: DevSignInPanel }));

@@ -1,0 +1,5 @@
+// Builds the dev entry as a minified site, for the browser tests and the benchmarks.
+import { exportApp } from '../../test/support/expoCli.js';
+
+exportApp(['dev', '--platform', 'web']);
+console.log('Exported dev/dist');

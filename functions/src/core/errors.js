@@ -1,0 +1,18 @@
+// `message` is for developers. `reason` is the i18n key of the sentence that the app shows.
+import { HttpsError } from 'firebase-functions/https';
+
+export function createPermissionError(message, reason = null) {
+    return new HttpsError('permission-denied', message, { reason });
+}
+
+export function createArgumentError(message, reason = null) {
+    return new HttpsError('invalid-argument', message, { reason });
+}
+
+export function createPreconditionError(message, reason = null) {
+    return new HttpsError('failed-precondition', message, { reason });
+}
+
+export function createRateLimitError(message, reason = null) {
+    return new HttpsError('resource-exhausted', message, { reason });
+}

@@ -1,0 +1,35 @@
+/**
+ * Adds `delta` to `target` and returns the result. Numbers are summed, objects are merged recursively,
+ * and any other value replaces the old one.
+ */
+export function addCounters(target, delta) {
+    const result = { ...target };
+    for (const [key, value] of Object.entries(delta)) {
+        if (typeof value === 'number') result[key] = (result[key] ?? 0) + value;
+        else if (isCounterGroup(value)) result[key] = addCounters(result[key], value);
+        else result[key] = value;
+    }
+    return result;
+}
+
+export function isCounterGroup(value) {
+    return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Removes zero counters and empty groups: a missing counter and a zero mean the same. */
+export function dropZeroCounters(counters) {
+    const entries = Object.entries(counters)
+        .map(([key, value]) => [key, isCounterGroup(value) ? dropZeroCounters(value) : value])
+        .filter(([, value]) => (isCounterGroup(value) ? Object.keys(value).length > 0 : value !== 0));
+    return Object.fromEntries(entries);
+}
+
+/** The change to a progress document for `counters`, such as { points: 5 } or { late: -1 }, on `day`. */
+export function buildProgressDelta(day, counters) {
+    const { points = 0, ...totals } = counters;
+    return dropZeroCounters({ points, totals, days: { [day]: counters } });
+}
+
+export function getClassMonthId(classId, month) {
+    return `${classId}_${month}`;
+}

@@ -1,0 +1,65 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../theme/theme';
+import { useStyles } from '../../theme/useTheme';
+import Column from './Column';
+import Divider from './Divider';
+
+const getRecordId = (record) => record.id;
+
+/**
+ * A virtualised list, for a Screen or Sheet with `isScrollable={false}`. Its rows are drawn as one card,
+ * or spaced apart with `isGrouped={false}` when each row is a card of its own.
+ */
+export default function CardList({
+    items,
+    renderRow,
+    getKey = getRecordId,
+    header,
+    footer,
+    empty,
+    isGrouped = true,
+    ...listProps
+}) {
+    const styles = useStyles(createStyles);
+
+    function renderItem({ item, index }) {
+        if (!isGrouped) return <View style={index > 0 && styles.spaced}>{renderRow(item, index)}</View>;
+        return (
+            <View
+                style={[
+                    styles.row,
+                    index === 0 && styles.firstRow,
+                    index === items.length - 1 && styles.lastRow,
+                ]}
+            >
+                {index > 0 && <Divider />}
+                {renderRow(item, index)}
+            </View>
+        );
+    }
+
+    return (
+        <FlatList
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={getKey}
+            ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+            ListFooterComponent={footer ? <Column style={styles.spaced}>{footer}</Column> : null}
+            ListEmptyComponent={empty}
+            initialNumToRender={12}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            {...listProps}
+        />
+    );
+}
+
+const createStyles = ({ colors }) =>
+    StyleSheet.create({
+        content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
+        header: { marginBottom: SPACING.md },
+        spaced: { marginTop: SPACING.md },
+        row: { backgroundColor: colors.card, overflow: 'hidden' },
+        firstRow: { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
+        lastRow: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
+    });

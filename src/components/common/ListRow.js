@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/theme';
+import { useTheme } from '../../theme/useTheme';
+import AppText from './AppText';
+import { ForwardIcon } from './directionalIcons';
+import Touchable from './Touchable';
+
+/**
+ * `trailing` is drawn inside the tappable area, and defaults to a chevron when there is `onPress`.
+ * `action` is a separate control beside that area.
+ */
+export default function ListRow({
+    title,
+    subtitle,
+    titleTone,
+    leading,
+    trailing,
+    action,
+    onPress,
+    style,
+    ...touchableProps
+}) {
+    const { colors } = useTheme();
+    const content = (
+        <>
+            {leading}
+            <View style={styles.text}>
+                <AppText variant="label" tone={titleTone} numberOfLines={2}>
+                    {title}
+                </AppText>
+                {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+            </View>
+            {trailing === undefined && onPress ? (
+                <ForwardIcon size={20} color={colors.secondaryText} />
+            ) : (
+                trailing
+            )}
+        </>
+    );
+    const contentStyle = [styles.content, action && styles.contentBesideAction];
+    return (
+        <View style={[styles.row, style]}>
+            {onPress ? (
+                <Touchable onPress={() => onPress()} style={contentStyle} {...touchableProps}>
+                    {content}
+                </Touchable>
+            ) : (
+                <View style={contentStyle}>{content}</View>
+            )}
+            {action ? <View style={styles.action}>{action}</View> : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    content: {
+        flex: 1,
+        minHeight: 60,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.md,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: 10,
+    },
+    contentBesideAction: { paddingEnd: SPACING.xs },
+    text: { flex: 1 },
+    action: { paddingEnd: SPACING.sm },
+});

@@ -1,0 +1,50 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { LAYOUT } from '../../theme/theme';
+import { useStyles, useTheme } from '../../theme/useTheme';
+import { createFieldStyles } from './FieldFrame';
+import IconButton from './IconButton';
+
+export default function SearchField({ label, value, onChange }) {
+    const { t } = useTranslation();
+    const fieldStyles = useStyles(createFieldStyles);
+    const { colors } = useTheme();
+    return (
+        <View style={styles.container}>
+            <TextInput
+                role="searchbox"
+                aria-label={label}
+                placeholder={label}
+                placeholderTextColor={colors.secondaryText}
+                value={value}
+                onChangeText={onChange}
+                autoCorrect={false}
+                autoCapitalize="none"
+                enterKeyHint="search"
+                style={[fieldStyles.box, fieldStyles.text, styles.input]}
+            />
+            <View aria-hidden style={styles.icon}>
+                <Search size={18} color={colors.secondaryText} />
+            </View>
+            {value !== '' && (
+                <IconButton
+                    icon={X}
+                    variant="plain"
+                    tone="grey"
+                    label={t('common.clearSearch')}
+                    onPress={() => onChange('')}
+                    style={styles.clearButton}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { justifyContent: 'center' },
+    input: { paddingHorizontal: LAYOUT.touchTarget },
+    icon: { position: 'absolute', start: 14, pointerEvents: 'none' },
+    clearButton: { position: 'absolute', end: 0 },
+});

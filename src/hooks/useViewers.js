@@ -1,0 +1,31 @@
+import { membershipsByUser } from '@rehal/functions/domain/people/queries';
+import { useAccount } from '../context/AccountContext';
+import { listViewers } from '../utils/viewers';
+import { useLiveSources } from './useLiveData';
+
+const PERMANENT = { retention: 'permanent' };
+
+const selectViewers = ([memberships]) => ({ memberships, viewers: listViewers(memberships) });
+const selectFirst = ([record]) => record;
+
+/** The login's memberships in every institution, and the viewers that they allow. */
+export function useViewers() {
+    const { userId } = useAccount();
+    return useLiveSources(
+        [{ definition: membershipsByUser, parameters: { userId } }],
+        selectViewers,
+        PERMANENT,
+    );
+}
+
+export function useInstitution(institutionId) {
+    return useLiveSources(
+        [{ institutionId, collection: '/institutions', id: institutionId }],
+        selectFirst,
+        PERMANENT,
+    );
+}
+
+export function useHeldStudent({ institutionId, studentId }) {
+    return useLiveSources([{ institutionId, collection: 'students', id: studentId }], selectFirst, PERMANENT);
+}

@@ -1,0 +1,48 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import ErrorBoundary from '../components/common/ErrorBoundary';
+import { useViewer } from '../context/ViewerContext';
+import { useTheme } from '../theme/useTheme';
+import { buildLinking, getRoutes } from './routeTable';
+import TabNavigator from './TabNavigator';
+
+const Stack = createStackNavigator();
+
+// Without `flex`, a card in the browser grows with its content and its footer scrolls away.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+const renderScreenLayout = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
+
+function buildNavigationTheme({ isDark, colors }) {
+    const { page: background, line: border, card, primary, text } = colors;
+    return {
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background, border, card, primary, text },
+    };
+}
+
+export default function AppNavigator() {
+    const { t } = useTranslation();
+    const { view } = useViewer();
+    const theme = useTheme();
+    const routes = useMemo(() => getRoutes(view), [view]);
+    const linking = useMemo(() => buildLinking(routes), [routes]);
+    const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+    return (
+        <NavigationContainer
+            linking={linking}
+            theme={navigationTheme}
+            documentTitle={{ formatter: () => t('common.appName') }}
+        >
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+                {routes.stackRoutes.map(({ name, component }) => (
+                    <Stack.Screen key={name} name={name} component={component} />
+                ))}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

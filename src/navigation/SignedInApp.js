@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import LoadingScreen from '../components/common/LoadingScreen';
+import { AccountContext } from '../context/AccountContext';
+import { useAuthStore } from '../context/authStore';
+import { createAccount } from '../context/createAccount';
+import { useServices } from '../context/ServicesContext';
+import ViewerSwitch from './ViewerSwitch';
+
+export default function SignedInApp({ userId }) {
+    const services = useServices();
+    const [account] = useState(() => createAccount(services, userId));
+    const [{ isRestored, error }, setRestoration] = useState({});
+
+    useEffect(() => {
+        const stopAccount = account.start();
+        account.restore().then(
+            () => setRestoration({ isRestored: true }),
+            (restoreError) => setRestoration({ error: restoreError }),
+        );
+        return () => {
+            stopAccount();
+            const isSignedOut = useAuthStore.getState().user?.userId !== userId;
+            if (isSignedOut) account.queryCache.clear();
+            else account.queryCache.queryClient.clear();
+        };
+    }, [account, userId]);
+
+    if (error) throw error;
+    if (!isRestored) return <LoadingScreen />;
+    return (
+        <AccountContext value={account}>
+            <QueryClientProvider client={account.queryCache.queryClient}>
+                <ViewerSwitch />
+            </QueryClientProvider>
+        </AccountContext>
+    );
+}

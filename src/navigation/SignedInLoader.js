@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+import LoadingScreen from '../components/common/LoadingScreen';
+import { ServicesContext, useServices } from '../context/ServicesContext';
+
+async function loadSignedInApp(baseServices) {
+    const [appModule, signedInServices] = await Promise.all([
+        import('./SignedInApp'),
+        baseServices.loadSignedInServices(),
+    ]);
+    return { SignedInApp: appModule.default, services: { ...baseServices, ...signedInServices } };
+}
+
+/** Loads the signed-in code on demand, which keeps Firestore and the navigators out of the first download. */
+export default function SignedInLoader({ userId }) {
+    const baseServices = useServices();
+    const [{ SignedInApp, services, error }, setLoaded] = useState({});
+
+    useEffect(() => {
+        loadSignedInApp(baseServices).then(setLoaded, (loadError) => setLoaded({ error: loadError }));
+    }, [baseServices]);
+
+    if (error) throw error;
+    if (!SignedInApp) return <LoadingScreen />;
+    return (
+        <ServicesContext value={services}>
+            <SignedInApp userId={userId} />
+        </ServicesContext>
+    );
+}

@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
+import ErrorBoundary from '../components/common/ErrorBoundary';
+import { TabContext } from '../context/TabContext';
+import { useViewer } from '../context/ViewerContext';
+import { LAYOUT } from '../theme/theme';
+import { getRoutes } from './routeTable';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const renderScreenLayout = ({ children }) => (
+    <TabContext value>
+        <ErrorBoundary>{children}</ErrorBoundary>
+    </TabContext>
+);
+
+export default function TabNavigator() {
+    const { tabRoutes } = getRoutes(useViewer().view);
+    const isSideBar = useWindowDimensions().width >= LAYOUT.sideBarBreakpoint;
+    return (
+        <Tab.Navigator
+            backBehavior="history"
+            screenLayout={renderScreenLayout}
+            screenOptions={{ headerShown: false, tabBarPosition: isSideBar ? 'left' : 'bottom' }}
+            tabBar={(props) => <TabBar {...props} tabRoutes={tabRoutes} isSideBar={isSideBar} />}
+        >
+            {tabRoutes.map(({ name, component }) => (
+                <Tab.Screen key={name} name={name} component={component} />
+            ))}
+        </Tab.Navigator>
+    );
+}

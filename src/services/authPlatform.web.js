@@ -1,0 +1,5 @@
+export { browserLocalPersistence as authPersistence } from 'firebase/auth';
+
+export function getContinueUrl() {
+    return `${window.location.origin}/`;
+}

@@ -1,0 +1,23 @@
+import { createBackend } from './backend';
+import * as camera from './camera';
+import * as clipboard from './clipboard';
+import * as display from './display';
+import * as files from './files';
+import * as haptics from './haptics';
+import { createId } from './ids';
+import * as locale from './locale';
+import * as printer from './printer';
+
+export function createSignedInServices(firebaseApp) {
+    return {
+        backend: createBackend(firebaseApp),
+        camera,
+        clipboard,
+        createId,
+        display,
+        files,
+        haptics,
+        locale,
+        printer,
+    };
+}

@@ -1,0 +1,56 @@
+import { addDays, countDaysBetween, getClockTime, getDay } from '@rehal/functions/domain/time';
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
+import i18n from '../i18n/i18n';
+
+const DAY_PATTERNS = {
+    long: 'EEEE d MMMM',
+    medium: 'EEE d MMM',
+    short: 'd MMM',
+    withYear: 'd MMMM yyyy',
+    month: 'LLLL yyyy',
+    weekday: 'EEEE',
+    weekdayShort: 'EEE',
+    weekdayNarrow: 'EEEEE',
+};
+const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
+const REFERENCE_SUNDAY = '2023-12-31';
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+/** Formats a 'YYYY-MM-DD' day. The device's time zone has no effect on the result. */
+export function formatDay(day, style = 'long') {
+    return format(parseISO(day), DAY_PATTERNS[style], { locale: enGB });
+}
+
+export function formatMonth(month) {
+    return formatDay(`${month}-01`, 'month');
+}
+
+export function formatWeekday(weekday, style = 'weekdayShort') {
+    return formatDay(addDays(REFERENCE_SUNDAY, weekday), style);
+}
+
+export function formatRelativeDay(day, today) {
+    const key = RELATIVE_DAY_KEYS[countDaysBetween(today, day)];
+    return key ? i18n.t(key) : formatDay(day, 'medium');
+}
+
+export function formatDateTime(timestamp, timezone) {
+    return formatList([formatDay(getDay(timestamp, timezone), 'medium'), getClockTime(timestamp, timezone)]);
+}
+
+/** A null fraction means that there are no records, which is not 0%. */
+export function formatPercent(fraction) {
+    return fraction === null ? '–' : `${Math.round(fraction * 100)}%`;
+}
+
+export function formatList(items) {
+    return items.join(i18n.t('common.listSeparator'));
+}
+
+/** Joins the parts of a subtitle, skipping empty ones. */
+export function joinDetails(...parts) {
+    return parts.filter(Boolean).join(' · ');
+}

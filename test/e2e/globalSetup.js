@@ -1,0 +1,1 @@
+export { serveSite as default } from '../support/browser/site.js';

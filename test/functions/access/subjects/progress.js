@@ -1,0 +1,3 @@
+export default {
+    rebuildTotals: { allowed: ['admin'], buildInput: ({ classId }) => ({ classId }) },
+};

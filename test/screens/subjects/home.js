@@ -1,0 +1,4 @@
+export default [
+    { route: 'Today', userId: 'student', path: 'today', expectedText: 'Salaam, Maryam' },
+    { route: 'Profile', userId: 'teacher', path: 'profile', expectedText: 'teacher@example.com' },
+];

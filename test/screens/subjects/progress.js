@@ -1,0 +1,11 @@
+import { STUDENT_ID } from '../support/records';
+
+export default [
+    {
+        route: 'Progress',
+        userId: 'student',
+        path: 'progress',
+        records: { progress: [{ id: STUDENT_ID, points: 436 }] },
+        expectedText: '436',
+    },
+];

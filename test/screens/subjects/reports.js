@@ -1,0 +1,1 @@
+export default [{ route: 'Dashboard', userId: 'admin', path: 'dashboard', expectedText: 'Registers today' }];

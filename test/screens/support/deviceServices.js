@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { createSortableId } from '../../../src/utils/sortableId';
+
+const createAsyncMock = (result) => jest.fn(async () => result);
+const createSubscriptionMock = () => jest.fn(() => jest.fn());
+
+/** Recording stand-ins for every service but the backend. */
+export function createDeviceServices() {
+    return {
+        auth: {
+            watchUser: createSubscriptionMock(),
+            sendSignInLink: createAsyncMock(),
+            isSignInLink: jest.fn(() => true),
+            signInWithLink: createAsyncMock(),
+            signOut: createAsyncMock(),
+        },
+        camera: {
+            CameraView: (props) => <View testID="camera" {...props} />,
+            prepareCamera: createAsyncMock(true),
+        },
+        clipboard: { copyText: createAsyncMock() },
+        createId: () => createSortableId('test'),
+        display: { keepScreenBright: createSubscriptionMock() },
+        files: { shareFile: createAsyncMock(), shareText: createAsyncMock('shared') },
+        haptics: { playHaptic: jest.fn() },
+        links: {
+            watchUrls: createSubscriptionMock(),
+            clearLaunchUrl: jest.fn(),
+            openUrl: createAsyncMock(),
+            openSystemSettings: jest.fn(),
+        },
+        locale: { getDeviceTimeZone: () => 'Europe/London' },
+        network: { watchConnection: createSubscriptionMock(), watchForeground: createSubscriptionMock() },
+        printer: { printHtml: createAsyncMock() },
+    };
+}
