@@ -12,7 +12,10 @@ const TERM_DAY_COUNT = 70;
 const RANDOM_SEED = 12;
 const SUBJECTS_URL = new URL('subjects/', import.meta.url);
 
-/** Each module in subjects/ exports addSampleData({ school, classrooms, today, pastDays, random }). */
+/**
+ * A module in subjects/ exports addSampleData({ school, classrooms, today, pastDays, random }), or
+ * finishSampleData, with the same argument, if it depends on the other subjects' data.
+ */
 async function buildSchool(statusRef) {
     const { timeZone: timezone } = new Intl.DateTimeFormat().resolvedOptions();
     const today = getDay(Date.now(), timezone);
@@ -25,12 +28,21 @@ async function buildSchool(statusRef) {
     await statusRef.set({ institutionId: school.institutionId, isComplete: false });
 
     const classrooms = await addPeople({ school, random: createRandom(RANDOM_SEED) });
-    for (const fileName of readdirSync(SUBJECTS_URL)
+    const fileNames = readdirSync(SUBJECTS_URL)
         .filter((name) => name.endsWith('.mjs'))
-        .sort()) {
-        const { addSampleData } = await import(new URL(fileName, SUBJECTS_URL));
-        school.setClock(null);
-        await addSampleData({ school, classrooms, today, pastDays, random: createRandom(RANDOM_SEED) });
+        .sort();
+    for (const hookName of ['addSampleData', 'finishSampleData']) {
+        for (const fileName of fileNames) {
+            const subject = await import(new URL(fileName, SUBJECTS_URL));
+            school.setClock(null);
+            await subject[hookName]?.({
+                school,
+                classrooms,
+                today,
+                pastDays,
+                random: createRandom(RANDOM_SEED),
+            });
+        }
     }
     await statusRef.update({ isComplete: true });
 }

@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
     ...TYPOGRAPHY,
     centered: { textAlign: 'center' },
     // Aligns with the layout and not with the script, so an Arabic name lines up in an English list.
-    leading: { textAlign: Platform.select({ web: '-webkit-match-parent', default: 'left' }) },
+    leading: { textAlign: Platform.select({ web: 'start', default: 'left' }) },
 });
