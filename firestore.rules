@@ -127,6 +127,12 @@ service cloud.firestore {
             return value is string && value.matches('[A-Za-z0-9-]{1,128}');
         }
 
+        // ---- rules/notifications.rules
+
+        match /institutions/{institutionId}/notices/{noticeId} {
+            allow read: if isMember(institutionId) && resource.data.audience in getMembership(institutionId).audiences;
+        }
+
         // ---- rules/people.rules
 
         match /users/{userId} {

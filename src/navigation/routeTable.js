@@ -1,10 +1,34 @@
 // A route is { name, path, component, views }, plus { icon, labelKey } if it can be a tab.
 // For a view that has it but not as a tab, it is a stack screen with a back button.
-import attendanceRoutes from './routes/attendance';
-import homeRoutes from './routes/home';
-import peopleRoutes from './routes/people';
+import announcements from './routes/announcements';
+import attendance from './routes/attendance';
+import home from './routes/home';
+import memorisation from './routes/memorisation';
+import notifications from './routes/notifications';
+import paths from './routes/paths';
+import people from './routes/people';
+import progress from './routes/progress';
+import remembrance from './routes/remembrance';
+import reports from './routes/reports';
+import roster from './routes/roster';
+import tasks from './routes/tasks';
+import timetable from './routes/timetable';
 
-export const ROUTES = [...homeRoutes, ...peopleRoutes, ...attendanceRoutes];
+export const ROUTES = [
+    announcements,
+    attendance,
+    home,
+    memorisation,
+    notifications,
+    paths,
+    people,
+    progress,
+    remembrance,
+    reports,
+    roster,
+    tasks,
+    timetable,
+].flat();
 
 const TAB_NAMES_BY_VIEW = {
     student: ['Today', 'Remembrance', 'Memorisation', 'Progress', 'Profile'],

@@ -10,6 +10,7 @@ import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import SectionHeader from '../../components/common/SectionHeader';
 import SegmentedControl from '../../components/common/SegmentedControl';
+import ProfileNotificationLinks from '../../components/notifications/ProfileNotificationLinks';
 import NameSheet from '../../components/profile/NameSheet';
 import { setThemeMode, THEME_MODES, usePreferencesStore } from '../../context/preferencesStore';
 import { useViewer } from '../../context/ViewerContext';
@@ -42,6 +43,7 @@ export default function ProfileScreen() {
                     }
                 />
             </RowGroup>
+            <ProfileNotificationLinks />
             <SectionHeader title={t('profile.appearance')} />
             <SegmentedControl
                 label={t('profile.theme')}

@@ -1,0 +1,3 @@
+export function useHijriDate() {
+    return null;
+}
