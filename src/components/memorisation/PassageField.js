@@ -1,0 +1,72 @@
+import { getSurah, getSurahPassage } from '@rehal/functions/domain/memorisation/quran';
+import { passageSchema } from '@rehal/functions/domain/memorisation/schemas';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeIssue } from '../../utils/describeIssue';
+import Button from '../common/Button';
+import Column from '../common/Column';
+import FieldButton from '../common/FieldButton';
+import Row from '../common/Row';
+import StepperField from '../common/StepperField';
+import SurahSheet from './SurahSheet';
+
+function VerseField({ name, passage, onChange }) {
+    const { t } = useTranslation();
+    const issue = passageSchema.safeParse(passage).error?.issues.find(({ path }) => path[0] === name);
+    return (
+        <StepperField
+            label={t(`memorisation.passage.${name}`)}
+            min={1}
+            max={getSurah(passage.surah).verseCount}
+            value={passage[name]}
+            error={issue && describeIssue(issue)}
+            onChange={(verse) => onChange({ ...passage, [name]: verse })}
+        />
+    );
+}
+
+/** `value` is a passage, or null. Choosing a surah selects all its verses. */
+export default function PassageField({ value, onChange, label, hint, error, isRequired = false }) {
+    const { t } = useTranslation();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+    function selectSurah(surah) {
+        if (surah !== value?.surah) onChange(getSurahPassage(surah));
+        setIsSheetOpen(false);
+    }
+
+    return (
+        <Column>
+            <FieldButton
+                label={label ?? t('memorisation.passage.surah')}
+                hint={hint}
+                error={error}
+                text={value && getSurah(value.surah).name}
+                icon={ChevronDown}
+                onPress={() => setIsSheetOpen(true)}
+            />
+            {value && (
+                <Row isWrapping>
+                    <VerseField name="fromVerse" passage={value} onChange={onChange} />
+                    <VerseField name="toVerse" passage={value} onChange={onChange} />
+                </Row>
+            )}
+            {value && !isRequired && (
+                <Button
+                    label={t('memorisation.passage.remove')}
+                    variant="plain"
+                    isCompact
+                    onPress={() => onChange(null)}
+                />
+            )}
+            {isSheetOpen && (
+                <SurahSheet
+                    value={value?.surah}
+                    onSelect={selectSurah}
+                    onClose={() => setIsSheetOpen(false)}
+                />
+            )}
+        </Column>
+    );
+}
