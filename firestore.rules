@@ -192,5 +192,11 @@ service cloud.firestore {
                 allow list: if canReadClassDocument(institutionId);
             }
         }
+
+        // ---- rules/timetable.rules
+
+        match /institutions/{institutionId}/prayerTimes/{month} {
+            allow read: if isMember(institutionId);
+        }
     }
 }

@@ -1,1 +1,2 @@
-export {};
+export { savePrayerTimes } from './savePrayerTimes.js';
+export { setHijriShift } from './setHijriShift.js';

@@ -1,0 +1,3 @@
+match /institutions/{institutionId}/prayerTimes/{month} {
+    allow read: if isMember(institutionId);
+}
