@@ -14,6 +14,15 @@ const UNTRANSPILED_PACKAGES = [
     'lucide-react-native',
 ];
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+const [, expoBabelOptions] = expoPreset.transform[SCRIPT_PATTERN];
+
+// Metro handles import() itself, and Jest does not.
+const appTransform = [
+    'babel-jest',
+    { ...expoBabelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+];
+
 const commonOptions = { modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dev/dist/'] };
 
 const nodeOptions = {
@@ -41,7 +50,7 @@ module.exports = {
             displayName: 'app',
             preset: 'jest-expo',
             testMatch: ['<rootDir>/src/**/__tests__/*.test.js', '<rootDir>/test/screens/*.test.js'],
-            transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+            transform: { [SCRIPT_PATTERN]: appTransform, '\\.mjs$': appTransform },
             transformIgnorePatterns: [
                 `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
                 '/node_modules/@react-native/babel-preset/',

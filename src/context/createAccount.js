@@ -1,14 +1,17 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { deviceStorage } from '../services/deviceStorage';
 import { SENDERS } from '../services/senders';
+import { createDeviceRecords } from '../storage/deviceRecords';
 import { createListeners } from '../storage/listeners';
 import { createOutbox } from '../storage/outbox';
 import { createQueryCache } from '../storage/queryCache';
+import { useAuthStore } from './authStore';
 import { useDeviceStore } from './deviceStore';
 
 /** Everything that the app keeps for one login. */
 export function createAccount({ backend, createId }, userId) {
     const queryCache = createQueryCache(deviceStorage, userId);
+    const deviceRecords = createDeviceRecords(deviceStorage, userId);
     const listeners = createListeners({ backend, queryCache });
     const outbox = createOutbox({
         storage: deviceStorage,
@@ -26,12 +29,13 @@ export function createAccount({ backend, createId }, userId) {
 
     return {
         userId,
+        deviceRecords,
         outbox,
         listeners,
         queryCache,
 
         async restore() {
-            await Promise.all([queryCache.restore(), outbox.restore()]);
+            await Promise.all([queryCache.restore(), outbox.restore(), deviceRecords.restore()]);
             outbox.flush();
         },
 
@@ -46,6 +50,7 @@ export function createAccount({ backend, createId }, userId) {
                 unsubscribeFromDevice();
                 stopSaving();
                 listeners.closeWhere(() => true);
+                if (useAuthStore.getState().user?.userId !== userId) deviceRecords.clear();
             };
         },
 
@@ -54,6 +59,7 @@ export function createAccount({ backend, createId }, userId) {
             listeners.closeWhere(belongsToInstitution);
             await Promise.all([
                 queryCache.clearInstitution(institutionId),
+                deviceRecords.clearInstitution(institutionId),
                 outbox.discardItems(belongsToInstitution),
             ]);
         },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createKeySpace } from './keySpace';
 
 export const OUTBOX_FORMAT_VERSION = 1;
 
@@ -14,27 +15,15 @@ const itemSchema = z.object({
     errorKey: z.string().optional(),
 });
 
-function parseItem(text) {
-    try {
-        return [itemSchema.parse(JSON.parse(text))];
-    } catch {
-        // An unreadable item stays in storage for a release that can read it, and blocks no other item.
-        return [];
-    }
-}
-
 /** Each item has its own key, so a write is small and two browser tabs cannot overwrite each other's items. */
 export function createOutboxStorage(storage, userId) {
-    const keyPrefix = `rehal/outbox/${userId}/`;
-    const listKeys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+    const keySpace = createKeySpace(storage, `rehal/outbox/${userId}/`, itemSchema);
     return {
         async loadItems() {
-            const entries = await storage.multiGet(await listKeys());
-            return entries
-                .flatMap(([, text]) => parseItem(text))
-                .sort((first, second) => first.sequence - second.sequence);
+            const items = (await keySpace.loadEntries()).map(([, item]) => item);
+            return items.sort((first, second) => first.sequence - second.sequence);
         },
-        saveItem: (item) => storage.setItem(keyPrefix + item.id, JSON.stringify(item)),
-        removeItems: (items) => Promise.all(items.map((item) => storage.removeItem(keyPrefix + item.id))),
+        saveItem: (item) => keySpace.saveEntry(item.id, item),
+        removeItems: (items) => Promise.all(items.map((item) => keySpace.removeEntry(item.id))),
     };
 }

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@rehal/functions/domain/time';
 import { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
+import { createKeySpace } from './keySpace';
 
 export const CACHE_FORMAT_VERSION = 1;
 
@@ -17,14 +18,6 @@ const entrySchema = z.object({
     retention: z.enum(['permanent', 'recent']),
 });
 
-function parseEntry([key, text]) {
-    try {
-        return [{ key, ...entrySchema.parse(JSON.parse(text)) }];
-    } catch {
-        return [];
-    }
-}
-
 function listRetainedEntries(entries, now) {
     const recentEntries = entries
         .filter((entry) => entry.retention === 'recent' && now - entry.updatedAt < RECENT_MAX_AGE_MS)
@@ -39,14 +32,12 @@ function listRetainedEntries(entries, now) {
  * Every query key starts with its institutionId, or with null.
  */
 export function createQueryCache(storage, userId) {
-    const keyPrefix = `rehal/cache/${userId}/`;
+    const keySpace = createKeySpace(storage, `rehal/cache/${userId}/`, entrySchema);
     const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
     const unsavedQueries = new Set();
     let saveTimer = null;
 
-    const getStorageKey = (query) => `${keyPrefix}${query.queryKey[0]}/${query.queryHash}`;
-    const listKeys = async (prefix) => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    const removeKeys = (keys) => Promise.all(keys.map((key) => storage.removeItem(key)));
+    const getEntryKey = (query) => `${query.queryKey[0]}/${query.queryHash}`;
 
     function saveQueries() {
         saveTimer = null;
@@ -60,7 +51,7 @@ export function createQueryCache(storage, userId) {
                 retention: meta.retention,
             };
             // The server holds the original, so a full disk costs only offline access.
-            storage.setItem(getStorageKey(query), JSON.stringify(entry)).catch(console.warn);
+            keySpace.saveEntry(getEntryKey(query), entry).catch(console.warn);
         }
         unsavedQueries.clear();
     }
@@ -69,11 +60,8 @@ export function createQueryCache(storage, userId) {
         queryClient,
 
         async restore() {
-            const keys = await listKeys(keyPrefix);
-            const entries = listRetainedEntries(
-                (await storage.multiGet(keys)).flatMap(parseEntry),
-                Date.now(),
-            );
+            const storedEntries = (await keySpace.loadEntries()).map(([key, entry]) => ({ key, ...entry }));
+            const entries = listRetainedEntries(storedEntries, Date.now());
             for (const { queryKey, data, updatedAt, retention } of entries) {
                 const options = {
                     queryKey,
@@ -84,7 +72,7 @@ export function createQueryCache(storage, userId) {
                 };
                 queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions(options));
             }
-            await removeKeys(keys.filter((key) => !entries.some((entry) => entry.key === key)));
+            await keySpace.removeWhere((key) => !entries.some((entry) => entry.key === key));
         },
 
         /** Saves each update until the returned function is called. */
@@ -108,7 +96,7 @@ export function createQueryCache(storage, userId) {
                 .findAll({ queryKey: [institutionId] })
                 .forEach((query) => unsavedQueries.delete(query));
             queryClient.removeQueries({ queryKey: [institutionId] });
-            await removeKeys(await listKeys(`${keyPrefix}${institutionId}/`));
+            await keySpace.removeWhere((key) => key.startsWith(`${institutionId}/`));
         },
 
         /** Drops one query's data, after the server has denied it. */
@@ -117,13 +105,13 @@ export function createQueryCache(storage, userId) {
             if (!query) return;
             unsavedQueries.delete(query);
             query.setState({ data: undefined, status: 'pending' });
-            await storage.removeItem(getStorageKey(query));
+            await keySpace.removeEntry(getEntryKey(query));
         },
 
         async clear() {
             unsavedQueries.clear();
             queryClient.clear();
-            await removeKeys(await listKeys(keyPrefix));
+            await keySpace.removeWhere(() => true);
         },
     };
 }

@@ -6,6 +6,9 @@ import { APP_ORIGIN } from './site.js';
 
 const LOCAL_URL_PATTERN = /^(data:|blob:|tel:|http:\/\/127\.0\.0\.1[:/])/;
 
+/** What Chromium logs when the policy in public/index.html stops the Firestore SDK's ping. */
+const BLOCKED_PING_PATTERN = /cleardot\.gif.*Content Security Policy/;
+
 /** What Chromium and the Firestore SDK log while there is no network. */
 export const NETWORK_ERROR_PATTERN = /net::ERR_|Could not reach Cloud Firestore backend/;
 
@@ -14,21 +17,28 @@ export const REFUSED_CALL_PATTERN = /responded with a status of 4\d\d/;
 
 /** One person's phone: a browser context with its own storage. `problems` must stay empty. */
 class Device {
-    problems = [];
-    expectedErrorPatterns = [];
+    errors = [];
+    externalRequests = [];
+    expectedErrorPatterns = [BLOCKED_PING_PATTERN];
 
     constructor(context) {
         this.context = context;
-        context.on('weberror', (webError) => this.problems.push(`Uncaught error: ${webError.error().stack}`));
+        context.on('weberror', (webError) => this.errors.push(`Uncaught error: ${webError.error().stack}`));
         context.on('console', (message) => {
             const isExpected = this.expectedErrorPatterns.some((pattern) => pattern.test(message.text()));
             if (message.type() === 'error' && !isExpected)
-                this.problems.push(`Console error: ${message.text()} ${message.location().url}`);
+                this.errors.push(`Console error: ${message.text()} ${message.location().url}`);
         });
         context.on('request', (request) => {
-            if (!LOCAL_URL_PATTERN.test(request.url()))
-                this.problems.push(`External request: ${request.url()}`);
+            if (!LOCAL_URL_PATTERN.test(request.url())) this.externalRequests.push(request);
         });
+    }
+
+    get problems() {
+        const sentRequests = this.externalRequests.filter(
+            (request) => request.failure()?.errorText !== 'csp',
+        );
+        return [...this.errors, ...sentRequests.map((request) => `External request: ${request.url()}`)];
     }
 
     expectConsoleError(pattern) {

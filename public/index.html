@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+        />
+        <!-- The Firestore SDK would request an image from google.com each time that its connection drops. -->
+        <meta http-equiv="Content-Security-Policy" content="img-src 'self' data: blob:; object-src 'none'" />
+        <title>%WEB_TITLE%</title>
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+            }
+            body {
+                overflow: hidden;
+                background: #f1f6fd;
+            }
+            #root {
+                display: flex;
+            }
+            @media (prefers-color-scheme: dark) {
+                body {
+                    background: #0b1222;
+                }
+            }
+        </style>
+    </head>
+    <body>
+        <noscript>Rehal needs JavaScript.</noscript>
+        <div id="root"></div>
+    </body>
+</html>
