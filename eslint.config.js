@@ -54,7 +54,7 @@ const DOM_ELEMENT = {
 };
 
 module.exports = defineConfig([
-    globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'dev/.data/', '**/*.generated.js']),
+    globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'dev/.data/', 'dev/public/', '**/*.generated.js']),
     expoConfig,
     {
         rules: {

@@ -10,6 +10,7 @@ import {
     startEmulators,
 } from '../../test/emulators/startEmulators.js';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../test/support/expoCli.js';
+import { copyPublicFiles } from './lib/publicFiles.mjs';
 import { startSampleSchoolServer } from './lib/sampleSchoolServer.mjs';
 import { runScheduledFunctions } from './lib/scheduledFunctions.mjs';
 
@@ -18,6 +19,7 @@ const host = isOnLan ? '0.0.0.0' : '127.0.0.1';
 const ports = getPorts(Number(process.env.REHAL_PORT ?? 8081));
 
 function startExpo() {
+    copyPublicFiles();
     return startBackgroundProcess({
         name: 'Expo',
         command: process.execPath,
