@@ -1,0 +1,2 @@
+/** A closed page runs no code. */
+export const backgroundTask = null;
