@@ -9,6 +9,11 @@ match /institutions/{institutionId} {
         allow list: if canReadStudentDocument(institutionId);
     }
 
+    match /badges/{badgeId} {
+        allow get: if canReadStudent(institutionId, badgeId.split('_')[0]);
+        allow list: if canReadStudentDocument(institutionId);
+    }
+
     match /classMonths/{classMonthId} {
         allow get: if managesClass(institutionId, classMonthId.split('_')[0]);
         allow list: if canReadClassDocument(institutionId);

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import ErrorBoundary from '../components/common/ErrorBoundary';
+import BadgeCelebration from '../components/progress/BadgeCelebration';
 import { TabContext } from '../context/TabContext';
 import { useViewer } from '../context/ViewerContext';
 import { LAYOUT } from '../theme/theme';
@@ -16,18 +17,22 @@ const renderScreenLayout = ({ children }) => (
 );
 
 export default function TabNavigator() {
-    const { tabRoutes } = getRoutes(useViewer().view);
+    const { view } = useViewer();
+    const { tabRoutes } = getRoutes(view);
     const isSideBar = useWindowDimensions().width >= LAYOUT.sideBarBreakpoint;
     return (
-        <Tab.Navigator
-            backBehavior="history"
-            screenLayout={renderScreenLayout}
-            screenOptions={{ headerShown: false, tabBarPosition: isSideBar ? 'left' : 'bottom' }}
-            tabBar={(props) => <TabBar {...props} tabRoutes={tabRoutes} isSideBar={isSideBar} />}
-        >
-            {tabRoutes.map(({ name, component }) => (
-                <Tab.Screen key={name} name={name} component={component} />
-            ))}
-        </Tab.Navigator>
+        <>
+            <Tab.Navigator
+                backBehavior="history"
+                screenLayout={renderScreenLayout}
+                screenOptions={{ headerShown: false, tabBarPosition: isSideBar ? 'left' : 'bottom' }}
+                tabBar={(props) => <TabBar {...props} tabRoutes={tabRoutes} isSideBar={isSideBar} />}
+            >
+                {tabRoutes.map(({ name, component }) => (
+                    <Tab.Screen key={name} name={name} component={component} />
+                ))}
+            </Tab.Navigator>
+            {view === 'student' && <BadgeCelebration />}
+        </>
     );
 }

@@ -1,1 +1,2 @@
 export { rebuildTotals } from './rebuildTotals.js';
+export { closeProgressMonth, onProgressWritten } from './triggers.js';

@@ -1,4 +1,5 @@
 import { addCounters, buildProgressDelta, getClassMonthId } from '../domain/progress/counters.js';
+import { getRetainedDays } from '../domain/progress/days.js';
 import { classMonthsByClass, pointsEventsByStudent } from '../domain/progress/queries.js';
 import { getMonth } from '../domain/time.js';
 import { collectFromSubjects } from '../subjects.js';
@@ -13,7 +14,8 @@ export function rebuildProgress(store, studentId) {
             ...(await collectFromSubjects('listProgressDeltas', transaction, studentId)),
         ];
         const counters = deltas.reduce(addCounters, { points: 0, totals: {}, days: {} });
-        transaction.set('progress', studentId, { ...storedProgress, studentId, ...counters });
+        const progress = { ...storedProgress, studentId, ...counters };
+        transaction.set('progress', studentId, { ...progress, days: getRetainedDays(progress) });
     });
 }
 

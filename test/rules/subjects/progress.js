@@ -19,6 +19,12 @@ export default [
         buildData: () => ({ studentId: 'student-a', amount: 100 }),
     },
     {
+        ...studentRow,
+        collection: 'badges',
+        id: 'student-a_first_surah',
+        buildData: () => ({ studentId: 'student-a', code: 'first_surah', earnedAt: new Date() }),
+    },
+    {
         collection: 'classMonths',
         id: 'class-a_2027-01',
         buildData: () => ({ classId: 'class-a', month: '2027-01' }),

@@ -5,12 +5,29 @@ export const pointsEventsByStudent = defineQuery({
     where: [['studentId', '==', 'studentId']],
 });
 
+export const latestPointsEvents = defineQuery({
+    collection: 'pointsEvents',
+    where: [['studentId', '==', 'studentId']],
+    orderBy: [
+        ['day', 'desc'],
+        ['createdAt', 'desc'],
+        ['__name__', 'desc'],
+    ],
+    limit: 20,
+});
+
+export const progressPage = defineQuery({
+    collection: 'progress',
+    orderBy: [['__name__', 'asc']],
+    limit: 200,
+});
+
 export const classMonthsByClass = defineQuery({
     collection: 'classMonths',
     where: [['classId', '==', 'classId']],
 });
 
 export const unindexedFields = {
-    progress: ['totals', 'days', 'lastScan'],
+    progress: ['totals', 'days', 'lastScan', 'badges'],
     classMonths: ['sessions', 'students'],
 };
