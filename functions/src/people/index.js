@@ -1,5 +1,10 @@
-export { createInstitution } from './createInstitution.js';
-export { createInvite } from './createInvite.js';
-export { joinWithInvite } from './joinWithInvite.js';
-export { saveClass } from './saveClass.js';
+export { archiveClass, restoreClass, saveClass } from './classCalls.js';
+export { deleteAccount } from './deleteAccount.js';
+export { createInstitution, updateInstitution } from './institutionCalls.js';
+export { createInvite, issueCodeSlips, revokeInvite } from './inviteCalls.js';
+export { joinWithInvite, previewInvite } from './joinWithInvite.js';
+export { changeRole, removeMember, restoreMember } from './memberCalls.js';
+export { dismissDuplicate, mergeStudents, moveStudents, saveStudent } from './studentCalls.js';
+export { finishStudentCleanups } from './studentCleanup.js';
+export { eraseStudent, removeStudent, restoreStudent, unlinkStudent } from './studentRemoval.js';
 export { updateProfile } from './updateProfile.js';

@@ -4,9 +4,12 @@ import { createPreconditionError } from '../core/errors.js';
 import { indexById, listUnique } from '../domain/arrays.js';
 import { STAFF_ROLES } from '../domain/people/access.js';
 import { deriveAccessLists } from '../domain/people/accessLists.js';
-import { classesByTeacher, studentsByHolder } from '../domain/people/queries.js';
+import { INSTITUTION_MAX_CLASSES } from '../domain/people/limits.js';
+import { allClasses, classesByTeacher, studentsByHolder } from '../domain/people/queries.js';
 import { listCurrentClassIds, updateRoster } from '../domain/people/records.js';
+import { buildSearchKeys } from '../domain/people/searchKeys.js';
 import { toSearchKey } from '../domain/text.js';
+import { requireWithinLimit, requireWithinSizeLimits } from './sizeLimits.js';
 
 const listIds = (records) => records.map((record) => record.id);
 
@@ -23,8 +26,14 @@ async function loadExisting(transaction, collection, ids) {
 function writeChanged(transaction, collection, storedRecords, records) {
     const storedById = indexById(storedRecords);
     const changedRecords = records.filter((record) => !isDeepStrictEqual(record, storedById.get(record.id)));
+    requireWithinSizeLimits(collection, storedRecords, changedRecords);
     changedRecords.forEach((record) => transaction.set(collection, record.id, record));
-    return changedRecords;
+}
+
+async function requireClassCapacity(transaction, newClassCount) {
+    if (newClassCount === 0) return;
+    const size = (await transaction.count(allClasses)) + newClassCount;
+    requireWithinLimit({ name: 'institutionClasses', size, maximum: INSTITUTION_MAX_CLASSES });
 }
 
 function listRenamedClassPupilIds(storedClasses, classes) {
@@ -48,10 +57,11 @@ function addDerivedStudentFields(student, classesById) {
         enrolments,
         classIds: listCurrentClassIds(student),
         nameKey: toSearchKey(student.name),
+        searchKeys: buildSearchKeys(student.name),
     };
 }
 
-async function addAccessLists(transaction, membership, classes, students) {
+async function addDerivedMembershipFields(transaction, membership, classes, students) {
     const [storedClasses, storedStudents] = await Promise.all([
         transaction.query(classesByTeacher, { userId: membership.userId }),
         transaction.query(studentsByHolder, { userId: membership.userId }),
@@ -61,7 +71,12 @@ async function addAccessLists(transaction, membership, classes, students) {
         overlayRecords(storedClasses, classes),
         overlayRecords(storedStudents, students),
     );
-    return { ...membership, ...accessLists };
+    return {
+        ...membership,
+        ...accessLists,
+        nameKey: toSearchKey(membership.displayName),
+        searchKeys: listUnique([membership.displayName, membership.email].flatMap(buildSearchKeys)),
+    };
 }
 
 /** Members cannot read each other's memberships, so the institution carries the names of its staff. */
@@ -79,7 +94,8 @@ function writeStaffNames(transaction, storedMemberships, memberships) {
     }
 }
 
-export function deleteStaffName(transaction, userId) {
+function deleteMembership(transaction, userId) {
+    transaction.delete('memberships', userId);
     transaction.merge('/institutions', transaction.institutionId, {
         staffNames: { [userId]: FieldValue.delete() },
     });
@@ -88,10 +104,15 @@ export function deleteStaffName(transaction, userId) {
 /**
  * The only writer of students, classes and memberships. Takes whole records and, in the same transaction,
  * updates every copy: class rosters, class names on students, and each affected login's access lists.
+ * It refuses a change that would pass a limit in domain/people/limits.js.
  * Call it once in a transaction, because a second call would not see the first one's writes.
  */
-export async function savePeople(transaction, { students = [], classes = [], memberships = [] }) {
+export async function savePeople(
+    transaction,
+    { students = [], classes = [], memberships = [], deletedUserIds = [] },
+) {
     const editedClasses = await loadExisting(transaction, 'classes', listIds(classes));
+    await requireClassCapacity(transaction, classes.length - editedClasses.length);
     const storedStudents = await loadExisting(transaction, 'students', [
         ...listIds(students),
         ...listRenamedClassPupilIds(editedClasses, classes),
@@ -117,7 +138,7 @@ export async function savePeople(transaction, { students = [], classes = [], mem
     ]);
     const nextMemberships = await Promise.all(
         overlayRecords(storedMemberships, memberships).map((membership) =>
-            addAccessLists(transaction, membership, nextClasses, nextStudents),
+            addDerivedMembershipFields(transaction, membership, nextClasses, nextStudents),
         ),
     );
 
@@ -125,4 +146,5 @@ export async function savePeople(transaction, { students = [], classes = [], mem
     writeChanged(transaction, 'classes', storedClasses, nextClasses);
     writeChanged(transaction, 'memberships', storedMemberships, nextMemberships);
     writeStaffNames(transaction, storedMemberships, memberships);
+    deletedUserIds.forEach((userId) => deleteMembership(transaction, userId));
 }

@@ -35,6 +35,12 @@ export default [
         allowed: { get: ['admin'], list: ['admin'] },
     },
     {
+        collection: '/inviteGuesses',
+        id: 'holder_1',
+        buildData: () => ({ guessCount: 0 }),
+        allowed: {},
+    },
+    {
         collection: 'memberships',
         id: 'holder',
         buildData: () => ({ userId: 'holder', ...MEMBERSHIPS_BY_ACTOR.holder }),

@@ -1,10 +1,22 @@
 import { listUnique } from '../arrays.js';
 import { EVERYONE_AUDIENCE, getClassAudience, getStudentAudience, STAFF_ROLES } from './access.js';
 
-/** The four lists that the rules read, from the classes that name this login and the students it holds. */
+const mapNamesById = (records) => Object.fromEntries(records.map(({ id, name }) => [id, name]));
+
+/**
+ * The four lists that the rules read, from the classes that name this login and the students it holds.
+ * The names beside them let the switcher and the People list draw a login without further reads.
+ */
 export function deriveAccessLists(membership, classes, students) {
     if (membership.status !== 'active') {
-        return { studentIds: [], classIds: [], pupilIds: [], audiences: [] };
+        return {
+            studentIds: [],
+            classIds: [],
+            pupilIds: [],
+            audiences: [],
+            studentNames: {},
+            classNames: {},
+        };
     }
     const taughtClasses = STAFF_ROLES.includes(membership.role)
         ? classes.filter((schoolClass) => schoolClass.teacherIds.includes(membership.userId))
@@ -27,5 +39,7 @@ export function deriveAccessLists(membership, classes, students) {
             ...audienceClassIds.map(getClassAudience),
             ...studentIds.map(getStudentAudience),
         ],
+        studentNames: mapNamesById(heldStudents),
+        classNames: mapNamesById(taughtClasses.filter((schoolClass) => !schoolClass.isArchived)),
     };
 }

@@ -2,9 +2,13 @@ import { defineUserCallable } from '../core/defineFunction.js';
 import { createDocumentId } from '../core/ids.js';
 import { openStore } from '../core/store.js';
 import { SCHEMA_VERSION } from '../domain/documents.js';
+import { LOGIN_MAX_CREATED_INSTITUTIONS } from '../domain/people/limits.js';
+import { institutionsByCreator } from '../domain/people/queries.js';
 import { buildMembership } from '../domain/people/records.js';
-import { createInstitutionSchema } from '../domain/people/schemas.js';
+import { createInstitutionSchema, updateInstitutionSchema } from '../domain/people/schemas.js';
+import { defineAdminCall } from './adminCall.js';
 import { savePeople } from './savePeople.js';
+import { requireWithinLimit } from './sizeLimits.js';
 
 export const createInstitution = defineUserCallable(
     { schema: createInstitutionSchema },
@@ -13,6 +17,12 @@ export const createInstitution = defineUserCallable(
         const institutionId = createDocumentId(user.userId, requestId);
         await openStore(institutionId).runTransaction(async (transaction) => {
             if (await transaction.getInstitution()) return;
+            const createdInstitutions = await transaction.query(institutionsByCreator, user);
+            requireWithinLimit({
+                name: 'createdInstitutions',
+                size: createdInstitutions.length + 1,
+                maximum: LOGIN_MAX_CREATED_INSTITUTIONS,
+            });
             transaction.set('/institutions', institutionId, {
                 name,
                 type,
@@ -28,3 +38,7 @@ export const createInstitution = defineUserCallable(
         return { institutionId };
     },
 );
+
+export const updateInstitution = defineAdminCall(updateInstitutionSchema, async (transaction, { input }) => {
+    transaction.update('/institutions', transaction.institutionId, input);
+});

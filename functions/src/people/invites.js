@@ -1,0 +1,63 @@
+import { randomInt } from 'node:crypto';
+import { splitIntoChunks } from '../domain/arrays.js';
+import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '../domain/people/inviteCode.js';
+import { openInvites, openInvitesByClass, openInvitesByStudents } from '../domain/people/queries.js';
+import { IN_FILTER_MAX_VALUES } from '../domain/queryDefinition.js';
+import { DAY_MS } from '../domain/time.js';
+
+// An expired invite is kept for a school term, so that its code reads as expired rather than unknown.
+const EXPIRED_RETENTION_MS = 120 * DAY_MS;
+
+async function generateUnusedCode(transaction) {
+    const pickCharacter = () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)];
+    const code = Array.from({ length: INVITE_CODE_LENGTH }, pickCharacter).join('');
+    return (await transaction.get('/invites', code)) ? generateUnusedCode(transaction) : code;
+}
+
+/** An invite stores ids and no names, so erasing a person leaves nothing in it. */
+export async function addInvite(transaction, { classId = null, studentId = null, days, now, ...fields }) {
+    const expiresAt = now + days * DAY_MS;
+    const invite = {
+        ...fields,
+        id: await generateUnusedCode(transaction),
+        institutionId: transaction.institutionId,
+        classId,
+        studentId,
+        status: 'open',
+        usesLeft: fields.uses,
+        redemptions: {},
+        createdAt: now,
+        expiresAt,
+        deleteAt: expiresAt + EXPIRED_RETENTION_MS,
+    };
+    transaction.set('/invites', invite.id, invite);
+    return invite;
+}
+
+export function revokeInvites(transaction, invites) {
+    invites.forEach(({ id }) => transaction.update('/invites', id, { status: 'revoked', usesLeft: 0 }));
+}
+
+export async function loadPersonalInvites(transaction, studentIds) {
+    const { institutionId } = transaction;
+    const results = await Promise.all(
+        splitIntoChunks(studentIds, IN_FILTER_MAX_VALUES).map((chunk) =>
+            transaction.query(openInvitesByStudents, { institutionId, status: 'open', studentIds: chunk }),
+        ),
+    );
+    return results.flat();
+}
+
+export async function revokePersonalInvites(transaction, studentIds) {
+    revokeInvites(transaction, await loadPersonalInvites(transaction, studentIds));
+}
+
+export async function revokeClassInvites(transaction, classId) {
+    const parameters = { institutionId: transaction.institutionId, status: 'open', classId };
+    revokeInvites(transaction, await transaction.query(openInvitesByClass, parameters));
+}
+
+export async function revokeAllInvites(transaction) {
+    const parameters = { institutionId: transaction.institutionId, status: 'open' };
+    revokeInvites(transaction, await transaction.query(openInvites, parameters));
+}
