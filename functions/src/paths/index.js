@@ -1,1 +1,2 @@
-export {};
+export { enrolInPath, stopEnrolment, takeOverPath } from './pathCalls.js';
+export { onPathWritten } from './triggers.js';

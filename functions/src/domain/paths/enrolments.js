@@ -1,0 +1,59 @@
+// An enrolment lists the steps that it has released by their ids, so editing or reordering the path changes
+// only `lockedSteps`. Its status is 'active', 'completed' or 'stopped'.
+import { addDays, getDayEnd, MINUTE_MS } from '../time.js';
+
+export function getEnrolmentId(pathId, studentId) {
+    return `${pathId}_${studentId}`;
+}
+
+export function buildEnrolment({ pathId, studentId, now }) {
+    return { id: getEnrolmentId(pathId, studentId), pathId, studentId, releasedSteps: [], createdAt: now };
+}
+
+/** What a student may see of a step before it is released. */
+export function toStepOutline({ id, title, type, points }) {
+    return { id, title, type, points };
+}
+
+export function listUnreleasedSteps(path, releasedSteps) {
+    return path.steps.filter((step) => !releasedSteps.some(({ id }) => id === step.id));
+}
+
+export function findCurrentStep(enrolment) {
+    return enrolment.releasedSteps.find((step) => !step.isApproved) ?? null;
+}
+
+export function buildStepTask({ id, path, step, stepOrder, enrolment, today, timezone, now }) {
+    const { title, description, type, points, passage = null, daysAllowed } = step;
+    return {
+        id,
+        classId: enrolment.classId,
+        studentIds: [enrolment.studentId],
+        title,
+        description,
+        type,
+        points,
+        passage,
+        dueAt: daysAllowed ? getDayEnd(addDays(today, daysAllowed), timezone) - MINUTE_MS : null,
+        pathId: path.id,
+        pathTitle: path.title,
+        stepOrder,
+        isPathStep: true,
+        createdBy: null,
+        createdAt: now,
+    };
+}
+
+/** Joins two lists of released steps. Of two entries for one step, an approved one is preferred, then the first. */
+export function mergeReleasedSteps(firstSteps, secondSteps) {
+    const allSteps = [...firstSteps, ...secondSteps];
+    const orderedSteps = [
+        ...allSteps.filter((step) => step.isApproved),
+        ...allSteps.filter((step) => !step.isApproved),
+    ];
+    const isKept = (step) => step === orderedSteps.find(({ id }) => id === step.id);
+    return {
+        releasedSteps: orderedSteps.filter(isKept),
+        duplicateSteps: orderedSteps.filter((step) => !isKept(step)),
+    };
+}
