@@ -18,6 +18,8 @@ module.exports = {
     android: {
         package: APPLICATION_ID,
         adaptiveIcon: { foregroundImage: resolveAsset('adaptive-icon.png'), backgroundColor: BRAND_COLOR },
+        // Without it, Android may deliver a prayer reminder an hour late.
+        permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
         // expo-brightness declares this for system-wide brightness. Rehal changes only its own window's.
         blockedPermissions: ['android.permission.WRITE_SETTINGS'],
     },
@@ -40,7 +42,9 @@ module.exports = {
                 dark: { backgroundColor: '#0B1222' },
             },
         ],
+        ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: BRAND_COLOR }],
         '@react-native-community/datetimepicker',
+        'expo-background-task',
         'expo-font',
         'expo-localization',
     ],

@@ -3,6 +3,42 @@ rules_version = '2';
 
 service cloud.firestore {
     match /databases/{database}/documents {
+        // ---- rules/announcements.rules
+
+        match /institutions/{institutionId}/announcements/{announcementId} {
+            // A withdrawn announcement reads as missing, not as denied.
+            allow get: if isMember(institutionId) && resource == null;
+            allow read: if isAdmin(institutionId) || isInAudience(institutionId);
+            allow create: if isId(announcementId) && canPublish(request.resource.data) && isValidAnnouncement(request.resource.data);
+            allow update: if canPublish(resource.data) && isValidEdit(request.resource.data);
+            allow delete: if isStaff(institutionId) && isUser(resource.data.authorId);
+
+            function canPublish(data) {
+                return isUser(data.authorId) && managesClass(institutionId, data.get('classId', null));
+            }
+
+            function hasValidText(data) {
+                return isText(data.title, 1, 120) && isText(data.body, 1, 4000);
+            }
+
+            function isValidAnnouncement(data) {
+                let classId = data.get('classId', null);
+                let audience = classId == null ? 'all' : 'c:' + classId;
+                return hasFields(data, ['title', 'body', 'authorId', 'publishedAt'], ['institutionId', 'classId', 'audience'])
+                    && hasValidText(data)
+                    && data.publishedAt == request.time
+                    && (classId == null || isId(classId))
+                    && data.get('audience', audience) == audience
+                    && data.get('institutionId', institutionId) == institutionId;
+            }
+
+            function isValidEdit(data) {
+                return data.diff(resource.data).affectedKeys().hasOnly(['title', 'body', 'editedAt'])
+                    && hasValidText(data)
+                    && data.get('editedAt', request.time) == request.time;
+            }
+        }
+
         // ---- rules/attendance.rules
 
         // /qrTokens and /cards have no rule, so no client can read or write them.
@@ -169,8 +205,47 @@ service cloud.firestore {
 
         // ---- rules/notifications.rules
 
+        function isInAudience(institutionId) {
+            return isMember(institutionId) && resource.data.audience in getMembership(institutionId).audiences;
+        }
+
         match /institutions/{institutionId}/notices/{noticeId} {
-            allow read: if isMember(institutionId) && resource.data.audience in getMembership(institutionId).audiences;
+            allow read: if isInAudience(institutionId);
+        }
+
+        match /users/{userId}/notificationPrefs/{preferencesId} {
+            allow get, delete: if isUser(userId);
+            allow create, update: if isUser(userId) && preferencesId == 'default' && areValidPreferences(request.resource.data);
+
+            function isOptionalClockTime(value) {
+                return value == null || (value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]'));
+            }
+
+            // Every field is optional, because the app writes only those that the person changes.
+            function areValidPreferences(data) {
+                return hasFields(data, [], ['userId', 'prayer', 'prayerOffsetMin', 'due24h', 'due1h', 'announcements', 'remMorning', 'remEvening', 'changedAt'])
+                    && data.get('userId', userId) == userId
+                    && data.get('prayer', false) is bool
+                    && isIntegerBetween(data.get('prayerOffsetMin', 0), 0, 30)
+                    && data.get('due24h', false) is bool
+                    && data.get('due1h', false) is bool
+                    && data.get('announcements', false) is bool
+                    && isOptionalClockTime(data.get('remMorning', null))
+                    && isOptionalClockTime(data.get('remEvening', null))
+                    && data.get('changedAt', request.time) is timestamp;
+            }
+        }
+
+        match /users/{userId}/devices/{deviceId} {
+            allow read, delete: if isUser(userId);
+            allow create, update: if isUser(userId) && isId(deviceId) && isValidDevice(request.resource.data);
+
+            function isValidDevice(data) {
+                return hasFields(data, ['userId', 'platform'], ['pushToken'])
+                    && data.userId == userId
+                    && data.platform in ['ios', 'android', 'web']
+                    && isText(data.get('pushToken', ''), 0, 4096);
+            }
         }
 
         // ---- rules/paths.rules

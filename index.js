@@ -2,10 +2,15 @@ import './src/config/polyfills';
 import { registerRootComponent } from 'expo';
 import { createApp, createMissingSettingsApp } from './App';
 import { readSettings } from './src/config/settings';
+import { defineBackgroundSync } from './src/context/defineBackgroundSync';
 import { createServices } from './src/services/createServices';
 
 const { settings, missingNames } = readSettings();
 
-registerRootComponent(
-    missingNames.length > 0 ? createMissingSettingsApp(missingNames) : createApp(createServices(settings)),
-);
+if (missingNames.length > 0) {
+    registerRootComponent(createMissingSettingsApp(missingNames));
+} else {
+    const services = createServices(settings);
+    defineBackgroundSync(services);
+    registerRootComponent(createApp(services));
+}

@@ -1,9 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import LoadingScreen from '../components/common/LoadingScreen';
+import NotificationSync from '../components/notifications/NotificationSync';
 import { AccountContext } from '../context/AccountContext';
 import { useAuthStore } from '../context/authStore';
 import { createAccount } from '../context/createAccount';
+import { setNotificationUser } from '../context/notificationDelivery';
 import { useServices } from '../context/ServicesContext';
 import ViewerSwitch from './ViewerSwitch';
 
@@ -21,10 +23,14 @@ export default function SignedInApp({ userId }) {
         return () => {
             stopAccount();
             const isSignedOut = useAuthStore.getState().user?.userId !== userId;
-            if (isSignedOut) account.queryCache.clear();
-            else account.queryCache.queryClient.clear();
+            if (isSignedOut) {
+                account.queryCache.clear();
+                setNotificationUser(services, null).catch(console.warn);
+            } else {
+                account.queryCache.queryClient.clear();
+            }
         };
-    }, [account, userId]);
+    }, [account, services, userId]);
 
     if (error) throw error;
     if (!isRestored) return <LoadingScreen />;
@@ -32,6 +38,7 @@ export default function SignedInApp({ userId }) {
         <AccountContext value={account}>
             <QueryClientProvider client={account.queryCache.queryClient}>
                 <ViewerSwitch />
+                <NotificationSync />
             </QueryClientProvider>
         </AccountContext>
     );

@@ -1,4 +1,5 @@
 import { createBackend } from './backend';
+import { backgroundTask } from './backgroundTask';
 import * as camera from './camera';
 import * as clipboard from './clipboard';
 import * as display from './display';
@@ -7,10 +8,12 @@ import * as haptics from './haptics';
 import { createId } from './ids';
 import * as locale from './locale';
 import * as printer from './printer';
+import * as pushGateway from './pushGateway';
 
 export function createSignedInServices(firebaseApp) {
     return {
         backend: createBackend(firebaseApp),
+        backgroundTask,
         camera,
         clipboard,
         createId,
@@ -19,5 +22,6 @@ export function createSignedInServices(firebaseApp) {
         haptics,
         locale,
         printer,
+        pushGateway,
     };
 }

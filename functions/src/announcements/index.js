@@ -1,1 +1,2 @@
-export {};
+export { onAnnouncementWritten } from './onAnnouncementWritten.js';
+export { withdrawAnnouncement } from './withdrawAnnouncement.js';

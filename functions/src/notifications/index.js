@@ -1,1 +1,1 @@
-export {};
+export { sendDueReminders } from './sendDueReminders.js';

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createSortableId } from '../../../src/utils/sortableId';
+import { createMemoryPushGateway } from '../../support/memoryPushGateway';
 
 const createAsyncMock = (result) => jest.fn(async () => result);
 const createSubscriptionMock = () => jest.fn(() => jest.fn());
@@ -14,6 +15,7 @@ export function createDeviceServices() {
             signInWithLink: createAsyncMock(),
             signOut: createAsyncMock(),
         },
+        backgroundTask: { register: createAsyncMock(), unregister: createAsyncMock() },
         camera: {
             CameraView: (props) => <View testID="camera" {...props} />,
             prepareCamera: createAsyncMock(true),
@@ -32,5 +34,6 @@ export function createDeviceServices() {
         locale: { getDeviceTimeZone: () => 'Europe/London' },
         network: { watchConnection: createSubscriptionMock(), watchForeground: createSubscriptionMock() },
         printer: { printHtml: createAsyncMock() },
+        pushGateway: createMemoryPushGateway(),
     };
 }

@@ -1,0 +1,33 @@
+import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
+import { BRAND, SPACING } from '../../theme/theme';
+import { useTheme } from '../../theme/useTheme';
+import ListRow from './ListRow';
+import Row from './Row';
+
+// react-native-web's switch is 20 px tall by default, and has its own prop for the thumb's colour when on.
+const PLATFORM_PROPS = Platform.select({ web: { activeThumbColor: BRAND.white, style: { height: 26 } } });
+
+/** A ListRow with the platform's switch. A tap on the text toggles it too. */
+export default function SwitchRow({ title, subtitle, leading, value, onChange }) {
+    const { tones } = useTheme();
+    return (
+        <Row gap="xs" style={styles.row}>
+            <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} style={styles.label}>
+                <ListRow title={title} subtitle={subtitle} leading={leading} />
+            </Pressable>
+            <Switch
+                aria-label={title}
+                value={value}
+                onValueChange={onChange}
+                thumbColor={BRAND.white}
+                trackColor={{ false: tones.grey.fill, true: tones.blue.fill }}
+                {...PLATFORM_PROPS}
+            />
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { paddingEnd: SPACING.lg },
+    label: { flex: 1 },
+});
