@@ -121,7 +121,7 @@ module.exports = defineConfig([
         },
     },
     {
-        files: ['*.config.js', 'dev/**', 'functions/**', 'test/**', UNIT_TEST_FILES],
+        files: ['*.config.js', 'scripts/**', 'dev/**', 'functions/**', 'test/**', UNIT_TEST_FILES],
         languageOptions: { ecmaVersion: 'latest', globals: globals.node },
     },
     {

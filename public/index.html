@@ -9,6 +9,8 @@
         <!-- The Firestore SDK would request an image from google.com each time that its connection drops. -->
         <meta http-equiv="Content-Security-Policy" content="img-src 'self' data: blob:; object-src 'none'" />
         <title>%WEB_TITLE%</title>
+        <link rel="manifest" href="/manifest.webmanifest" />
+        <link rel="apple-touch-icon" href="/icon-512.png" />
         <style>
             html,
             body,

@@ -9,7 +9,7 @@ import {
     ROOT_DIRECTORY,
     startEmulators,
 } from '../../test/emulators/startEmulators.js';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../test/support/expoCli.js';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../scripts/exportApp.mjs';
 import { copyPublicFiles } from './lib/publicFiles.mjs';
 import { startSampleSchoolServer } from './lib/sampleSchoolServer.mjs';
 import { runScheduledFunctions } from './lib/scheduledFunctions.mjs';

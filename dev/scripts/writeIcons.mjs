@@ -17,6 +17,8 @@ const ICONS = [
     { fileName: 'splash-icon.png', size: 512 },
     { fileName: 'mark.png', size: 216 },
     { fileName: 'favicon.png', size: 48 },
+    { fileName: '../public/icon-192.png', size: 192 },
+    { fileName: '../public/icon-512.png', size: 512, stylesheet: '#background { rx: 0 }' },
 ];
 
 const markSvg = readFileSync(path.join(ASSETS_DIRECTORY, 'mark.svg'), 'utf8');

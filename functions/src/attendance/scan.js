@@ -37,11 +37,15 @@ async function recordScan(transaction, { session, studentId, method, nonce = nul
     return { result: 'ok', studentId, status, points: getAttendancePoints(status), entry };
 }
 
-/** `loadCredential` reads the token or card. `redeem` runs only for one of this institution, in an open session. */
-function defineScanCallable(schema, { loadCredential, redeem }) {
+/** `locateCredential` names the token or card. `redeem` runs only for one of this institution, in an open session. */
+function defineScanCallable(schema, { locateCredential, redeem }) {
     return defineCallable({ schema, roles: STAFF_ROLES }, ({ input, membership, store, now }) =>
         store.runTransaction(async (transaction) => {
-            const credential = await loadCredential(transaction, input);
+            // The transaction caches the session for the next line.
+            const [credential] = await transaction.getAll([
+                locateCredential(input),
+                ['sessions', input.sessionId],
+            ]);
             const session = await requireManagedSession(transaction, {
                 sessionId: input.sessionId,
                 membership,
@@ -56,7 +60,7 @@ function defineScanCallable(schema, { loadCredential, redeem }) {
 }
 
 export const scanQr = defineScanCallable(scanQrSchema, {
-    loadCredential: (transaction, input) => transaction.get('/qrTokens', input.nonce),
+    locateCredential: (input) => ['/qrTokens', input.nonce],
     async redeem(transaction, token, scan) {
         if (token.usedInSessionId === scan.session.id)
             return { result: 'already_marked', studentId: token.studentId };
@@ -69,6 +73,6 @@ export const scanQr = defineScanCallable(scanQrSchema, {
 });
 
 export const scanCard = defineScanCallable(scanCardSchema, {
-    loadCredential: (transaction, input) => transaction.get('/cards', hashText(input.secret)),
+    locateCredential: (input) => ['/cards', hashText(input.secret)],
     redeem: (transaction, card, scan) => recordScan(transaction, { ...scan, method: 'card' }),
 });

@@ -28,11 +28,16 @@ function getDocumentRef(institutionId, collection, id) {
 }
 
 function createReader(institutionId, { readDocuments, readQuery }) {
-    async function getMany(collection, ids) {
-        if (ids.length === 0) return [];
-        const snapshots = await readDocuments(ids.map((id) => getDocumentRef(institutionId, collection, id)));
+    /** Reads each [collection, id] in one round trip. */
+    async function getAll(locations) {
+        if (locations.length === 0) return [];
+        const snapshots = await readDocuments(
+            locations.map((location) => getDocumentRef(institutionId, ...location)),
+        );
         return snapshots.map(toRecord);
     }
+
+    const getMany = (collection, ids) => getAll(ids.map((id) => [collection, id]));
 
     async function get(collection, id) {
         const [record] = await getMany(collection, [id]);
@@ -42,6 +47,7 @@ function createReader(institutionId, { readDocuments, readQuery }) {
     return {
         institutionId,
         get,
+        getAll,
         getMany,
         getInstitution: () => get('/institutions', institutionId),
         async query(definition, parameters = {}) {

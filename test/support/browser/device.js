@@ -21,7 +21,8 @@ class Device {
     externalRequests = [];
     expectedErrorPatterns = [BLOCKED_PING_PATTERN];
 
-    constructor(context) {
+    constructor(context, hasServiceWorker) {
+        this.hasServiceWorker = hasServiceWorker;
         this.context = context;
         context.on('weberror', (webError) => this.errors.push(`Uncaught error: ${webError.error().stack}`));
         context.on('console', (message) => {
@@ -48,6 +49,23 @@ class Device {
     setOffline(isOffline) {
         this.expectConsoleError(NETWORK_ERROR_PATTERN);
         return this.context.setOffline(isOffline);
+    }
+
+    /** Waits until the device holds `text`, and the app's own files if `serviceWorkers` is 'allow'. */
+    async waitUntilStored(text) {
+        await this.page.waitForFunction(
+            (expectedText) => JSON.stringify(localStorage).includes(expectedText),
+            text,
+        );
+        if (this.hasServiceWorker) await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+    }
+
+    /** Kills the app without warning and opens it again. Only its storage survives. */
+    async restartApp(path = '/') {
+        const oldPage = this.page;
+        this.page = await this.context.newPage();
+        await oldPage.close();
+        await this.page.goto(path);
     }
 
     getButton(name) {
@@ -95,9 +113,10 @@ export async function openDevice(
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         timezoneId: 'Europe/London',
+        serviceWorkers: 'block',
         ...contextOptions,
     });
-    const device = new Device(context);
+    const device = new Device(context, contextOptions.serviceWorkers === 'allow');
     if (hasCamera) await context.addInitScript(installCanvasCamera);
     await prepareContext?.(context);
     device.page = await context.newPage();

@@ -1,6 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { ROOT_DIRECTORY } from '../emulators/startEmulators.js';
+import path from 'node:path';
+
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
 export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 export const EXPO_ENVIRONMENT = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
