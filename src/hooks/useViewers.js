@@ -1,5 +1,7 @@
 import { membershipsByUser } from '@rehal/functions/domain/people/queries';
 import { useAccount } from '../context/AccountContext';
+import { selectViewer } from '../context/authStore';
+import { useServices } from '../context/ServicesContext';
 import { listViewers } from '../utils/viewers';
 import { useLiveSources } from './useLiveData';
 
@@ -28,4 +30,13 @@ export function useInstitution(institutionId) {
 
 export function useHeldStudent({ institutionId, studentId }) {
     return useLiveSources([{ institutionId, collection: 'students', id: studentId }], selectFirst, PERMANENT);
+}
+
+/** Returns switchViewer(key). The new viewer starts on its first tab, not at the previous viewer's URL. */
+export function useSwitchViewer() {
+    const { links } = useServices();
+    return (viewerKey) => {
+        links.clearLaunchUrl();
+        selectViewer(viewerKey);
+    };
 }

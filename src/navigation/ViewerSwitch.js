@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from 'react';
-import { useAccount } from '../context/AccountContext';
-import { useAuthStore } from '../context/authStore';
+import AccessNoticeSheet from '../components/people/AccessNoticeSheet';
+import { selectViewer, useAuthStore } from '../context/authStore';
 import { ViewerContext } from '../context/ViewerContext';
+import { useAccessChanges } from '../hooks/useAccessChanges';
 import { useInstitution, useViewers } from '../hooks/useViewers';
 import NoMembershipScreen from '../screens/setup/NoMembershipScreen';
 import StartupScreen from '../screens/setup/StartupScreen';
@@ -18,31 +19,30 @@ function ViewerProvider({ viewer, children }) {
     return <ViewerContext value={value}>{children}</ViewerContext>;
 }
 
-function useAccessChanges(memberships) {
-    const account = useAccount();
+function useSelectedViewer(viewers = []) {
+    const selectedKey = useAuthStore((state) => state.viewerKey);
+    const viewer = viewers.find(({ key }) => key === selectedKey) ?? viewers[0];
+    const shownKey = viewer?.key;
     useEffect(() => {
-        memberships
-            ?.filter((membership) => membership.status === 'removed')
-            .forEach((membership) => account.clearInstitution(membership.institutionId));
-        // A listener denied under the previous access lists may be allowed under the new ones.
-        account.listeners.reconnectFailed();
-    }, [account, memberships]);
+        // Stored, so that a child added later cannot take over the screen by sorting first.
+        if (shownKey && !selectedKey) selectViewer(shownKey);
+    }, [shownKey, selectedKey]);
+    return viewer;
 }
 
 export default function ViewerSwitch() {
     const result = useViewers();
-    const viewerKey = useAuthStore((state) => state.viewerKey);
-    useAccessChanges(result.data?.memberships);
+    const viewer = useSelectedViewer(result.data?.viewers);
+    const { notice, dismissNotice } = useAccessChanges(result.data?.memberships);
 
     if (!result.data) return <StartupScreen result={result} />;
-    const { memberships, viewers } = result.data;
-    const viewer = viewers.find(({ key }) => key === viewerKey) ?? viewers[0];
-    if (!viewer) return <NoMembershipScreen memberships={memberships} />;
+    if (!viewer) return <NoMembershipScreen memberships={result.data.memberships} />;
 
     // The key discards every screen on a switch, so that nothing of one child shows under another.
     return (
         <ViewerProvider key={`${viewer.key}/${viewer.view}`} viewer={viewer}>
             <AppNavigator />
+            {notice && <AccessNoticeSheet notice={notice} onClose={dismissNotice} />}
         </ViewerProvider>
     );
 }

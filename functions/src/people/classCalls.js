@@ -3,10 +3,11 @@ import { requireRecord } from '../core/guards.js';
 import { createDocumentId } from '../core/ids.js';
 import { listUnique } from '../domain/arrays.js';
 import { STAFF_ROLES } from '../domain/people/access.js';
-import { buildClass, setStudentClasses } from '../domain/people/records.js';
-import { classInputSchema, saveClassSchema } from '../domain/people/schemas.js';
+import { addTeacher, buildClass, setStudentClasses } from '../domain/people/records.js';
+import { assignClassesSchema, classInputSchema, saveClassSchema } from '../domain/people/schemas.js';
 import { defineAdminCall } from './adminCall.js';
 import { revokeClassInvites } from './invites.js';
+import { unassignClasses } from './memberAccess.js';
 import { savePeople } from './savePeople.js';
 
 const isActiveStaff = (membership) =>
@@ -33,6 +34,22 @@ export const saveClass = defineAdminCall(saveClassSchema, async (transaction, { 
     const teacherIds = listUnique(fields.teacherIds ?? baseClass.teacherIds);
     await savePeople(transaction, { classes: [{ ...baseClass, ...fields, teacherIds }] });
     return { classId };
+});
+
+/** Makes `classIds` exactly the classes that the member teaches. */
+export const assignClasses = defineAdminCall(assignClassesSchema, async (transaction, { input }) => {
+    const { userId, classIds } = input;
+    await requireActiveStaff(transaction, [userId]);
+    const previousClasses = await unassignClasses(transaction, input);
+    const classes = await Promise.all(
+        listUnique(classIds).map((id) => requireRecord(transaction, 'classes', id)),
+    );
+    await savePeople(transaction, {
+        classes: [
+            ...previousClasses.filter(({ id }) => !classIds.includes(id)),
+            ...classes.map((schoolClass) => addTeacher(schoolClass, userId)),
+        ],
+    });
 });
 
 /** Ends the enrolments too, so that the class's teachers stop seeing its pupils' later records. */

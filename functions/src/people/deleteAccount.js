@@ -1,48 +1,58 @@
 import { getAuth } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 import { defineUserCallable } from '../core/defineFunction.js';
+import { createPreconditionError } from '../core/errors.js';
 import { getAdminApp, getDatabase, openStore, queryAllInstitutions } from '../core/store.js';
 import { ADMIN_ROLES, ROLES } from '../domain/people/access.js';
 import { cardsByInstitution, membershipsByUser } from '../domain/people/queries.js';
-import { emptyInputSchema } from '../domain/people/schemas.js';
+import { deleteAccountSchema } from '../domain/people/schemas.js';
 import { revokeAllInvites } from './invites.js';
 import { endAdminRole, hasOtherMembers, unassignClasses, unlinkStudents } from './memberAccess.js';
 import { savePeople } from './savePeople.js';
 
 const isActiveAdmin = ({ status, role }) => status === 'active' && role === 'admin';
 
-async function requireSuccessor(membership) {
-    const store = openStore(membership.institutionId);
-    if (await hasOtherMembers(store, membership, ADMIN_ROLES)) return;
-    if (!(await hasOtherMembers(store, membership, ROLES))) return;
-    const { name } = await store.getInstitution();
-    throw new HttpsError('failed-precondition', `userId "${membership.userId}" is the last administrator`, {
-        reason: 'people.errors.lastAdminOf',
-        values: { institution: name },
-    });
+/** The institutions of which the login is the only member. Throws if it would leave others without an administrator. */
+async function listSoleMemberInstitutions(memberships) {
+    const institutions = [];
+    for (const membership of memberships.filter(isActiveAdmin)) {
+        const store = openStore(membership.institutionId);
+        if (await hasOtherMembers(store, membership, ADMIN_ROLES)) continue;
+        const institution = await store.getInstitution();
+        if (await hasOtherMembers(store, membership, ROLES)) {
+            throw new HttpsError(
+                'failed-precondition',
+                `userId "${membership.id}" is the last administrator`,
+                {
+                    reason: 'people.errors.lastAdminOf',
+                    values: { institution: institution.name },
+                },
+            );
+        }
+        institutions.push(institution);
+    }
+    return institutions;
 }
 
-/** Resolves to true, and keeps the membership, if the login is the institution's only member. */
 async function leaveInstitution(transaction, userId) {
     const membership = await transaction.get('memberships', userId);
-    if (!membership) return false;
-    if (isActiveAdmin(membership) && !(await hasOtherMembers(transaction, membership, ROLES))) {
-        await revokeAllInvites(transaction);
-        return true;
-    }
+    if (!membership) return;
     if (isActiveAdmin(membership)) await endAdminRole(transaction, membership);
     await savePeople(transaction, {
         classes: await unassignClasses(transaction, membership),
         students: await unlinkStudents(transaction, membership),
         deletedUserIds: [userId],
     });
-    return false;
 }
 
 /** Memberships go last, so that a retry after a failure finds the institution again. */
-async function deleteInstitution(store) {
+async function deleteInstitution(store, userId) {
     const { institutionId } = store;
     await store.runTransaction(async (transaction) => {
+        if (await hasOtherMembers(transaction, { userId }, ROLES)) {
+            throw createPreconditionError(`A member joined institutionId "${institutionId}" during the call`);
+        }
+        await revokeAllInvites(transaction);
         const cards = await transaction.query(cardsByInstitution, { institutionId });
         cards.forEach((card) => transaction.delete('/cards', card.id));
     });
@@ -66,17 +76,27 @@ async function deleteLogin(userId) {
 
 /** An institution that loses its only member is deleted too, because nobody could ever reach its records. */
 export const deleteAccount = defineUserCallable(
-    { schema: emptyInputSchema, options: { timeoutSeconds: 540 } },
-    async ({ user: { userId } }) => {
+    { schema: deleteAccountSchema, options: { timeoutSeconds: 540 } },
+    async ({ input, user: { userId } }) => {
         const memberships = await queryAllInstitutions(membershipsByUser, { userId });
-        // Checked in every institution first, so that a refusal leaves the account whole.
-        await Promise.all(memberships.filter(isActiveAdmin).map(requireSuccessor));
+        // Every institution is checked first, so that a refusal leaves the account whole.
+        const soleMemberInstitutions = await listSoleMemberInstitutions(memberships);
+        if (soleMemberInstitutions.length > 0 && !input.deletesInstitutions) {
+            throw new HttpsError(
+                'failed-precondition',
+                'deletesInstitutions must be true for a sole member',
+                {
+                    soleMemberInstitutionNames: soleMemberInstitutions.map(({ name }) => name),
+                },
+            );
+        }
         for (const { institutionId } of memberships) {
             const store = openStore(institutionId);
-            const isOnlyMember = await store.runTransaction((transaction) =>
-                leaveInstitution(transaction, userId),
-            );
-            if (isOnlyMember) await deleteInstitution(store);
+            if (soleMemberInstitutions.some(({ id }) => id === institutionId)) {
+                await deleteInstitution(store, userId);
+            } else {
+                await store.runTransaction((transaction) => leaveInstitution(transaction, userId));
+            }
         }
         await deleteLogin(userId);
     },

@@ -1,4 +1,4 @@
-export { archiveClass, restoreClass, saveClass } from './classCalls.js';
+export { archiveClass, assignClasses, restoreClass, saveClass } from './classCalls.js';
 export { deleteAccount } from './deleteAccount.js';
 export { createInstitution, updateInstitution } from './institutionCalls.js';
 export { createInvite, issueCodeSlips, revokeInvite } from './inviteCalls.js';

@@ -1,6 +1,10 @@
 // What each kind of invite changes. Every function resolves to { students, classes } for savePeople.
-import { listUnique } from '../domain/arrays.js';
-import { buildStudent, listCurrentClassIds, setStudentClasses } from '../domain/people/records.js';
+import {
+    addTeacher,
+    buildStudent,
+    listCurrentClassIds,
+    setStudentClasses,
+} from '../domain/people/records.js';
 import { toSearchKey } from '../domain/text.js';
 import { findLikelyDuplicateId } from './findDuplicate.js';
 import { loadPersonalInvites, revokeInvites } from './invites.js';
@@ -30,16 +34,10 @@ async function applyClassCode(transaction, { schoolClass, membership, pupilName,
     return { students: [enrolStudent({ ...student, duplicateOfId }, schoolClass, now)] };
 }
 
-function applyStaffCode({ schoolClass, membership }) {
-    if (!schoolClass) return {};
-    const teacherIds = listUnique([...schoolClass.teacherIds, membership.userId]);
-    return { classes: [{ ...schoolClass, teacherIds }] };
-}
-
 export async function applyInvite(transaction, redemption) {
     const { classId, studentId, role } = redemption.invite;
     const schoolClass = classId ? await requireActiveClass(transaction, classId) : null;
     if (studentId) return applyPersonalCode(transaction, { ...redemption, schoolClass });
     if (role === 'student') return applyClassCode(transaction, { ...redemption, schoolClass });
-    return applyStaffCode({ ...redemption, schoolClass });
+    return { classes: schoolClass ? [addTeacher(schoolClass, redemption.membership.userId)] : [] };
 }

@@ -90,10 +90,12 @@ export const joinWithInvite = defineUserCallable(
 export const previewInvite = defineUserCallable({ schema: codeInputSchema }, async ({ input, user, now }) => {
     const invite = await lookUpInvite({ code: input.code, userId: user.userId, now });
     const store = openStore(invite.institutionId);
-    requireRedeemable(invite, await store.get('memberships', user.userId), now);
+    const membership = await store.get('memberships', user.userId);
+    requireRedeemable(invite, membership, now);
     const loadName = async (collection, id) => id && (await requireRecord(store, collection, id)).name;
     return {
         role: invite.role,
+        isMember: membership?.status === 'active',
         institutionName: await loadName('/institutions', invite.institutionId),
         className: await loadName('classes', invite.classId),
         studentName: await loadName('students', invite.studentId),

@@ -3,7 +3,7 @@ import { requireRecord } from '../core/guards.js';
 import { deriveId } from '../core/ids.js';
 import { holdsStudent } from '../domain/people/access.js';
 import { studentsByHolder } from '../domain/people/queries.js';
-import { buildStudent } from '../domain/people/records.js';
+import { addTeacher, buildStudent } from '../domain/people/records.js';
 import {
     isEditableStudent,
     markMembershipRemoved,
@@ -99,9 +99,6 @@ export const restoreMember = defineAdminCall(memberInputSchema, async (transacti
     await savePeople(transaction, {
         memberships: [markMembershipRestored(membership)],
         students,
-        classes: formerClasses.map((schoolClass) => ({
-            ...schoolClass,
-            teacherIds: [...schoolClass.teacherIds, userId],
-        })),
+        classes: formerClasses.map((schoolClass) => addTeacher(schoolClass, userId)),
     });
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../context/ViewerContext';
 import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSaveUserName } from '../../hooks/useUserName';
 import FormField from '../common/FormField';
 import Sheet from '../common/Sheet';
 import SubmitFooter from '../common/SubmitFooter';
@@ -12,8 +13,11 @@ export default function NameSheet({ onClose }) {
     const { displayName } = useViewer().membership;
     const form = useSchemaForm(updateProfileSchema, { displayName });
     const saving = useCall('updateProfile');
+    const saveUserName = useSaveUserName();
     const saveName = form.handleSubmit(async (values) => {
-        if (await saving.run(values)) onClose();
+        if (!(await saving.run(values))) return;
+        saveUserName(values.displayName);
+        onClose();
     });
     return (
         <Sheet

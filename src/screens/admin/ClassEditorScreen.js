@@ -2,15 +2,18 @@ import { STAFF_ROLES } from '@rehal/functions/domain/people/access';
 import { membershipsByRoles } from '@rehal/functions/domain/people/queries';
 import { buildClass } from '@rehal/functions/domain/people/records';
 import { LATE_AFTER_MAX_MIN, saveClassSchema } from '@rehal/functions/domain/people/schemas';
+import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/common/Card';
 import ChipField from '../../components/common/ChipField';
 import DateTimeField from '../../components/common/DateTimeField';
 import FormField from '../../components/common/FormField';
+import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import SelectField from '../../components/common/SelectField';
 import StepperField from '../../components/common/StepperField';
 import SubmitFooter from '../../components/common/SubmitFooter';
+import ConfirmedCallRow from '../../components/people/ConfirmedCallRow';
 import { useCall } from '../../hooks/useCall';
 import { useClass } from '../../hooks/useClasses';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -33,11 +36,14 @@ function ClassForm({ title, schoolClass, onSaved }) {
     const saving = useCall('saveClass');
     const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
+    function leaveEditor(savedClassId) {
+        allowLeaving();
+        onSaved(savedClassId);
+    }
+
     async function saveClass(values) {
         const response = await saving.run(values);
-        if (!response) return;
-        allowLeaving();
-        onSaved(response.classId);
+        if (response) leaveEditor(response.classId);
     }
 
     return (
@@ -96,6 +102,18 @@ function ClassForm({ title, schoolClass, onSaved }) {
                     label={t('people.classEditor.lateAfterMin')}
                 />
             </Card>
+            {classId && !schoolClass.isArchived && (
+                <RowGroup>
+                    <ConfirmedCallRow
+                        callName="archiveClass"
+                        input={{ classId }}
+                        values={{ name }}
+                        icon={Archive}
+                        tone="red"
+                        onDone={() => leaveEditor(classId)}
+                    />
+                </RowGroup>
+            )}
         </Screen>
     );
 }

@@ -1,13 +1,9 @@
 import { ROLES } from '@rehal/functions/domain/people/access';
-import { formatInviteCode } from '@rehal/functions/domain/people/inviteCode';
 import { createInviteSchema, INVITE_MAX_DAYS, INVITE_MAX_USES } from '@rehal/functions/domain/people/schemas';
-import Copy from 'lucide-react-native/icons/copy';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
-import ButtonRow from '../../components/common/ButtonRow';
 import Card from '../../components/common/Card';
 import ChipField from '../../components/common/ChipField';
 import FormField from '../../components/common/FormField';
@@ -15,53 +11,14 @@ import Screen from '../../components/common/Screen';
 import SelectField from '../../components/common/SelectField';
 import StepperField from '../../components/common/StepperField';
 import SubmitFooter from '../../components/common/SubmitFooter';
-import { useViewer } from '../../context/ViewerContext';
+import InviteCodeCard from '../../components/people/InviteCodeCard';
 import { useCall } from '../../hooks/useCall';
 import { useClasses } from '../../hooks/useClasses';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useShare } from '../../hooks/useShare';
+import { toOptions } from '../../utils/people/describePeople';
 
 const DEFAULT_DAYS = 7;
 const DEFAULT_USES_BY_ROLE = { student: 30, teacher: 1, admin: 1 };
-
-function CreatedInvite({ code }) {
-    const { t } = useTranslation();
-    const { institution } = useViewer();
-    const { copyText, shareText } = useShare();
-    return (
-        <Card>
-            <AppText
-                testID="invite-code"
-                variant="figure"
-                tone="blue"
-                isCentered
-                selectable
-                maxFontSizeMultiplier={1.2}
-            >
-                {code}
-            </AppText>
-            <AppText tone="secondary" isCentered>
-                {t('people.invites.instruction')}
-            </AppText>
-            <ButtonRow>
-                <Button
-                    label={t('common.copy')}
-                    icon={Copy}
-                    variant="secondary"
-                    onPress={() => copyText(code)}
-                />
-                <Button
-                    label={t('common.share')}
-                    icon={Share2}
-                    variant="secondary"
-                    onPress={() =>
-                        shareText(t('people.invites.message', { institution: institution.name, code }))
-                    }
-                />
-            </ButtonRow>
-        </Card>
-    );
-}
 
 export default function InviteEditorScreen({ route, navigation }) {
     const { t } = useTranslation();
@@ -72,12 +29,13 @@ export default function InviteEditorScreen({ route, navigation }) {
         days: DEFAULT_DAYS,
         uses: DEFAULT_USES_BY_ROLE.student,
     });
+    const role = useWatch({ control: form.control, name: 'role' });
     const creation = useCall('createInvite');
     const [invite, setInvite] = useState(null);
 
-    function changeRole(role) {
-        form.setValue('role', role);
-        form.setValue('uses', DEFAULT_USES_BY_ROLE[role]);
+    function changeRole(newRole) {
+        form.setValue('role', newRole);
+        form.setValue('uses', DEFAULT_USES_BY_ROLE[newRole]);
     }
 
     if (invite) {
@@ -86,18 +44,15 @@ export default function InviteEditorScreen({ route, navigation }) {
                 title={t('people.invites.code')}
                 footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
             >
-                <CreatedInvite code={formatInviteCode(invite.code)} />
+                <InviteCodeCard code={invite.code} caption={t('people.invites.instruction')} />
             </Screen>
         );
     }
-    const classOptions = [
-        { value: null, label: t('people.invites.noClass') },
-        ...classes.map(({ id, name }) => ({ value: id, label: name })),
-    ];
+    const classOptions = [{ value: null, label: t('people.noClass') }, ...toOptions(classes)];
     const createInvite = form.handleSubmit(async (values) => setInvite(await creation.run(values)));
     return (
         <Screen
-            title={t('people.invites.newTitle')}
+            title={t('people.invites.new')}
             footer={
                 <SubmitFooter action={creation} label={t('people.invites.create')} onPress={createInvite} />
             }
@@ -107,7 +62,8 @@ export default function InviteEditorScreen({ route, navigation }) {
                     form={form}
                     name="role"
                     as={ChipField}
-                    label={t('people.invites.role')}
+                    label={t('people.role')}
+                    hint={t(`people.member.roleHints.${role}`)}
                     options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
                     onChange={changeRole}
                 />
@@ -115,7 +71,7 @@ export default function InviteEditorScreen({ route, navigation }) {
                     form={form}
                     name="classId"
                     as={SelectField}
-                    label={t('people.invites.class')}
+                    label={t('people.class')}
                     options={classOptions}
                 />
                 <FormField

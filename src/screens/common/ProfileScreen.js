@@ -1,27 +1,30 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Settings from 'lucide-react-native/icons/settings';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Avatar from '../../components/common/Avatar';
-import Button from '../../components/common/Button';
 import IconButton from '../../components/common/IconButton';
+import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import SectionHeader from '../../components/common/SectionHeader';
 import SegmentedControl from '../../components/common/SegmentedControl';
 import ProfileNotificationLinks from '../../components/notifications/ProfileNotificationLinks';
+import ViewerRow from '../../components/people/ViewerRow';
+import AccountButtons from '../../components/profile/AccountButtons';
 import NameSheet from '../../components/profile/NameSheet';
 import { setThemeMode, THEME_MODES, usePreferencesStore } from '../../context/preferencesStore';
 import { useViewer } from '../../context/ViewerContext';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useViewers } from '../../hooks/useViewers';
 import { joinDetails } from '../../utils/format';
 
-export default function ProfileScreen() {
+export default function ProfileScreen({ navigation }) {
     const { t } = useTranslation();
-    const { membership, institution } = useViewer();
+    const { view, membership, institution } = useViewer();
     const themeMode = usePreferencesStore((state) => state.themeMode);
-    const signOut = useSignOut();
+    const viewers = useViewers().data?.viewers ?? [];
     const [isEditingName, setIsEditingName] = useState(false);
     return (
         <Screen
@@ -43,6 +46,32 @@ export default function ProfileScreen() {
                     }
                 />
             </RowGroup>
+            {viewers.length > 1 && (
+                <>
+                    <SectionHeader title={t('profile.switch')} />
+                    <RowGroup>
+                        {viewers.map((viewer) => (
+                            <ViewerRow key={viewer.key} viewer={viewer} />
+                        ))}
+                    </RowGroup>
+                </>
+            )}
+            <RowGroup>
+                {view === 'admin' && (
+                    <ListRow
+                        title={t(`people.institution.titles.${institution.type}`)}
+                        subtitle={t('people.institution.hint')}
+                        leading={<IconTile icon={Settings} />}
+                        onPress={() => navigation.navigate('InstitutionSettings')}
+                    />
+                )}
+                <ListRow
+                    title={t('profile.join')}
+                    subtitle={t('profile.joinHint')}
+                    leading={<IconTile icon={UserPlus} />}
+                    onPress={() => navigation.navigate('Join')}
+                />
+            </RowGroup>
             <ProfileNotificationLinks />
             <SectionHeader title={t('profile.appearance')} />
             <SegmentedControl
@@ -51,13 +80,7 @@ export default function ProfileScreen() {
                 value={themeMode}
                 onChange={setThemeMode}
             />
-            <Button
-                label={t('profile.signOut')}
-                icon={LogOut}
-                variant="secondary"
-                isBusy={signOut.isPending}
-                onPress={signOut.run}
-            />
+            <AccountButtons />
             {isEditingName && <NameSheet onClose={() => setIsEditingName(false)} />}
         </Screen>
     );

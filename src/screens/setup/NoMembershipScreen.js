@@ -1,113 +1,29 @@
-import {
-    createInstitutionSchema,
-    INSTITUTION_TYPES,
-    joinWithInviteSchema,
-} from '@rehal/functions/domain/people/schemas';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/common/AppText';
 import BrandMark from '../../components/common/BrandMark';
-import Button from '../../components/common/Button';
-import Card from '../../components/common/Card';
-import ChipField from '../../components/common/ChipField';
 import Column from '../../components/common/Column';
-import FormField from '../../components/common/FormField';
-import Notice from '../../components/common/Notice';
+import EmptyState from '../../components/common/EmptyState';
 import ScreenFrame from '../../components/common/ScreenFrame';
-import SegmentedControl from '../../components/common/SegmentedControl';
 import SubmitFooter from '../../components/common/SubmitFooter';
-import TimeZoneField from '../../components/people/TimeZoneField';
-import { useAuthStore } from '../../context/authStore';
-import { useServices } from '../../context/ServicesContext';
-import { useCall } from '../../hooks/useCall';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSignOut } from '../../hooks/useSignOut';
+import JoinOrCreateFields from '../../components/people/JoinOrCreateFields';
+import AccountButtons from '../../components/profile/AccountButtons';
+import { selectViewer, useAuthStore } from '../../context/authStore';
+import { useJoinOrCreate } from '../../hooks/useJoinOrCreate';
 import { LAYOUT } from '../../theme/theme';
+import { getRemovalNotice } from '../../utils/people/accessChanges';
+import { describeAccessNotice } from '../../utils/people/describePeople';
 
-function JoinFields({ form }) {
+function Welcome() {
     const { t } = useTranslation();
-    return (
-        <Card>
-            <FormField
-                form={form}
-                name="code"
-                label={t('people.setup.code')}
-                hint={t('people.setup.codeHint')}
-                autoCapitalize="characters"
-                autoCorrect={false}
-            />
-            <FormField
-                form={form}
-                name="displayName"
-                label={t('people.setup.joinName')}
-                hint={t('people.setup.joinNameHint')}
-                autoCapitalize="words"
-            />
-        </Card>
-    );
-}
-
-function CreateFields({ form }) {
-    const { t } = useTranslation();
-    const typeOptions = INSTITUTION_TYPES.map((value) => ({
-        value,
-        label: t(`people.setup.types.${value}`),
-    }));
-    return (
-        <Card>
-            <FormField
-                form={form}
-                name="displayName"
-                label={t('profile.name')}
-                autoComplete="name"
-                autoCapitalize="words"
-            />
-            <FormField
-                form={form}
-                name="name"
-                label={t('people.setup.institutionName')}
-                autoCapitalize="words"
-            />
-            <FormField
-                form={form}
-                name="type"
-                as={ChipField}
-                label={t('people.setup.type')}
-                options={typeOptions}
-            />
-            <FormField form={form} name="timezone" as={TimeZoneField} label={t('people.setup.timezone')} />
-        </Card>
-    );
-}
-
-export default function NoMembershipScreen({ memberships }) {
-    const { t } = useTranslation();
-    const { locale } = useServices();
     const email = useAuthStore((state) => state.user?.email);
-    const signOut = useSignOut();
-    const [mode, setMode] = useState('join');
-    const modes = {
-        join: {
-            form: useSchemaForm(joinWithInviteSchema, { code: '', displayName: '' }),
-            call: useCall('joinWithInvite'),
-        },
-        create: {
-            form: useSchemaForm(createInstitutionSchema, {
-                displayName: '',
-                name: '',
-                type: 'mosque',
-                timezone: locale.getDeviceTimeZone(),
-            }),
-            call: useCall('createInstitution'),
-        },
-    };
-    const { form, call } = modes[mode];
-
+    const setup = useJoinOrCreate();
     const footer = (
         <SubmitFooter
-            action={call}
-            label={t(`people.setup.${mode}`)}
-            onPress={form.handleSubmit((values) => call.run(values))}
+            action={setup.call}
+            label={t(`people.setup.${setup.mode}`)}
+            onPress={() => setup.submit(selectViewer)}
         />
     );
     return (
@@ -121,15 +37,29 @@ export default function NoMembershipScreen({ memberships }) {
                     {t('people.setup.signedInAs', { email })}
                 </AppText>
             </Column>
-            {memberships.length > 0 && <Notice tone="amber" message={t('people.setup.removed')} />}
-            <SegmentedControl
-                label={t('people.setup.mode')}
-                options={Object.keys(modes).map((value) => ({ value, label: t(`people.setup.${value}Tab`) }))}
-                value={mode}
-                onChange={setMode}
+            <JoinOrCreateFields setup={setup} />
+            <AccountButtons signOutVariant="plain" />
+        </ScreenFrame>
+    );
+}
+
+export default function NoMembershipScreen({ memberships }) {
+    const { t } = useTranslation();
+    const [isRemovalRead, setIsRemovalRead] = useState(false);
+    const [latestRemoval] = memberships
+        .filter((membership) => membership.status === 'removed')
+        .sort((first, second) => second.removedAt - first.removedAt);
+    if (!latestRemoval || isRemovalRead) return <Welcome />;
+    return (
+        <ScreenFrame isCentered maxWidth={LAYOUT.formWidth}>
+            <EmptyState
+                icon={DoorOpen}
+                tone="amber"
+                {...describeAccessNotice(getRemovalNotice(latestRemoval))}
+                actionLabel={t('people.setup.joinTab')}
+                onAction={() => setIsRemovalRead(true)}
             />
-            {mode === 'join' ? <JoinFields form={form} /> : <CreateFields form={form} />}
-            <Button label={t('profile.signOut')} variant="plain" isCompact onPress={signOut.run} />
+            <AccountButtons signOutVariant="plain" />
         </ScreenFrame>
     );
 }

@@ -1,13 +1,18 @@
-import { CLASS_ID } from '../support/records';
+import { CLASS_ID, STUDENT_ID } from '../support/records';
+
+const defineAdminRow = (route, path, expectedText) => ({ route, userId: 'admin', path, expectedText });
 
 export default [
     { route: 'NoMembership', userId: 'newcomer', expectedText: 'Welcome to Rehal' },
-    { route: 'People', userId: 'admin', path: 'people', expectedText: 'Ustadh Kareem' },
-    {
-        route: 'ClassEditor',
-        userId: 'admin',
-        path: `edit-class/${CLASS_ID}`,
-        expectedText: 'Minutes until late',
-    },
-    { route: 'InviteEditor', userId: 'admin', path: 'new-invite', expectedText: 'Number of uses' },
+    { route: 'Join', userId: 'student', path: 'join', expectedText: 'Invite code' },
+    defineAdminRow('People', 'people', 'Bilal Osman'),
+    defineAdminRow('StudentDetails', `people/students/${STUDENT_ID}`, 'student@example.com'),
+    defineAdminRow('StudentEditor', 'edit-student', 'Save and add another'),
+    defineAdminRow('MemberDetails', 'people/members/teacher', 'Classes taught'),
+    defineAdminRow('ClassEditor', `edit-class/${CLASS_ID}`, 'Minutes until late'),
+    defineAdminRow('MoveStudents', `classes/${CLASS_ID}/move`, 'Choose pupils to move'),
+    defineAdminRow('Invites', 'invites', 'No open codes'),
+    defineAdminRow('InviteEditor', 'new-invite', 'Number of uses'),
+    defineAdminRow('CodeSlips', `code-slips/${CLASS_ID}`, 'Print 2 slips'),
+    defineAdminRow('InstitutionSettings', 'institution-settings', 'Recount totals'),
 ];

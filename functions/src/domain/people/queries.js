@@ -63,7 +63,7 @@ export const studentsByDuplicateOf = defineQuery({
 export const likelyDuplicates = defineQuery({
     collection: 'students',
     where: [['duplicateOfId', '>', 'afterId']],
-    limit: 20,
+    limit: 3,
 });
 
 export const studentsNeedingCleanup = defineQuery({
@@ -107,7 +107,7 @@ export const unexpiredInvites = defineQuery({
     collection: '/invites',
     where: [INSTITUTION_FILTER, STATUS_FILTER, ['studentId', '==', 'studentId'], ['expiresAt', '>', 'after']],
     orderBy: [['expiresAt', 'desc']],
-    limit: 50,
+    limit: 500,
 });
 
 export const invitesByRequest = defineQuery({

@@ -19,6 +19,10 @@ export function buildClass({ id, name, now }) {
     };
 }
 
+export function addTeacher(schoolClass, userId) {
+    return { ...schoolClass, teacherIds: [...new Set([...schoolClass.teacherIds, userId])] };
+}
+
 export function buildStudent({ id, name, holderId = null, guardianName = '', guardianPhone = '', now }) {
     return {
         id,

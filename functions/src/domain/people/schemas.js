@@ -10,7 +10,13 @@ import {
 } from '../schemas.js';
 import { ROLES } from './access.js';
 import { normalizeInviteCode } from './inviteCode.js';
-import { CLASS_MAX_STUDENTS, CLASS_MAX_TEACHERS, LOGIN_MAX_STUDENTS, STUDENT_MAX_CLASSES } from './limits.js';
+import {
+    CLASS_MAX_STUDENTS,
+    CLASS_MAX_TEACHERS,
+    LOGIN_MAX_STUDENTS,
+    STUDENT_MAX_CLASSES,
+    TEACHER_MAX_CLASSES,
+} from './limits.js';
 
 export const INSTITUTION_TYPES = ['mosque', 'school'];
 export const INVITE_MAX_DAYS = 30;
@@ -34,7 +40,6 @@ const inviteCodeSchema = z
     .transform(normalizeInviteCode)
     .pipe(z.string().regex(/^[A-Z0-9]{8}$/, 'people.validation.inviteCode'));
 
-export const emptyInputSchema = z.object({});
 export const codeInputSchema = z.object({ code: inviteCodeSchema });
 export const classInputSchema = z.object({ classId: idSchema });
 export const studentInputSchema = z.object({ studentId: idSchema });
@@ -99,9 +104,15 @@ export const mergeStudentsSchema = z
 
 export const changeRoleSchema = memberInputSchema.extend({ role: z.enum(ROLES) });
 
+export const assignClassesSchema = memberInputSchema.extend({
+    classIds: z.array(idSchema).max(TEACHER_MAX_CLASSES),
+});
+
 /** `studentIds` names the login's students who leave with it. */
 export const removeMemberSchema = memberInputSchema.extend({
     studentIds: z.array(idSchema).max(LOGIN_MAX_STUDENTS).optional(),
 });
 
 export const updateProfileSchema = z.object({ displayName: nameSchema });
+
+export const deleteAccountSchema = z.object({ deletesInstitutions: z.boolean().default(false) });

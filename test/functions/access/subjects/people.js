@@ -63,6 +63,7 @@ export default {
     }),
 
     changeRole: defineAdminRow(() => ({ userId: 'teacher', role: 'admin' })),
+    assignClasses: defineAdminRow(() => ({ userId: 'otherTeacher', classIds: ['class-a'] })),
     removeMember: defineAdminRow(() => ({ userId: 'holder' })),
     restoreMember: defineAdminRow(async ({ school }) => {
         const userId = await school.addStaff();
@@ -78,7 +79,7 @@ export default {
             // Deleting otherAdmin deletes its institution, which the later rows need.
             const otherSchools = await school.store.query(institutionsByCreator, { userId: 'otherAdmin' });
             if (otherSchools.length === 0) await createSchool({ adminId: 'otherAdmin' });
-            return {};
+            return { deletesInstitutions: true };
         },
     },
 };

@@ -1,0 +1,31 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { useDeleteAccount } from '../../hooks/useDeleteAccount';
+import { useSignOut } from '../../hooks/useSignOut';
+import Button from '../common/Button';
+import Column from '../common/Column';
+import SubmitFooter from '../common/SubmitFooter';
+
+export default function AccountButtons({ signOutVariant = 'secondary' }) {
+    const { t } = useTranslation();
+    const signOut = useSignOut();
+    const deletion = useDeleteAccount();
+    return (
+        <Column gap="xs">
+            <Button
+                label={t('profile.signOut')}
+                icon={LogOut}
+                variant={signOutVariant}
+                isBusy={signOut.isPending}
+                onPress={signOut.run}
+            />
+            <SubmitFooter
+                action={deletion}
+                label={t('profile.deleteAccount.label')}
+                variant="plain"
+                isCompact
+                onPress={deletion.run}
+            />
+        </Column>
+    );
+}

@@ -1,0 +1,48 @@
+import { compareByName, toSearchKey } from '@rehal/functions/domain/text';
+import { getDay } from '@rehal/functions/domain/time';
+import i18n from '../../i18n/i18n';
+import { formatDay, formatList, joinDetails } from '../format';
+import { listClassNames, listPupils } from '../roster';
+
+/** A map of names by id, such as a membership's `studentNames`, as { id, name } records. */
+export function listNamedRecords(namesById) {
+    return Object.entries(namesById)
+        .map(([id, name]) => ({ id, name }))
+        .sort(compareByName);
+}
+
+/** The first of the student's classes in which another pupil has the same name. */
+export function findClassWithPupil(classes, { studentId, name, classIds }) {
+    const isNamesake = (pupil) => pupil.id !== studentId && toSearchKey(pupil.name) === toSearchKey(name);
+    return classes.find(
+        (schoolClass) => classIds.includes(schoolClass.id) && listPupils(schoolClass).some(isNamesake),
+    );
+}
+
+export function toOptions(records) {
+    return records.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+export function describeStudentClasses(student) {
+    if (student.status !== 'active') return i18n.t('people.removed');
+    return formatList(listClassNames(student)) || i18n.t('people.noClass');
+}
+
+/** The classes that a login teaches and the children that it holds, or else its e-mail address. */
+export function describeMember({ classNames, studentNames, displayName, email }) {
+    const childNames = Object.values(studentNames).filter((name) => name !== displayName);
+    return joinDetails(formatList(Object.values(classNames)), formatList(childNames)) || email;
+}
+
+export function describeExpiry({ expiresAt }, timezone) {
+    return i18n.t('people.invites.expires', { day: formatDay(getDay(expiresAt, timezone), 'short') });
+}
+
+export function describeAccessNotice({ cause, institution }) {
+    return {
+        title: institution
+            ? i18n.t('people.access.removedTitle', { institution })
+            : i18n.t('people.access.changedTitle'),
+        message: i18n.t(`people.access.causes.${cause}`),
+    };
+}

@@ -1,0 +1,87 @@
+// A directory query is { definition, parameters, matches }. Firestore allows one array filter a query, so a
+// search sends only its first word, and `matches` applies the other words and the filter to the result.
+import { STAFF_ROLES } from '@rehal/functions/domain/people/access';
+import {
+    memberDirectory,
+    memberDirectoryBySearch,
+    studentDirectory,
+    studentDirectoryByClass,
+    studentDirectoryByClassList,
+    studentDirectoryByHolder,
+    studentDirectoryBySearch,
+} from '@rehal/functions/domain/people/queries';
+import { isEditableStudent } from '@rehal/functions/domain/people/removal';
+import { listSearchTerms, matchesSearchTerms } from '@rehal/functions/domain/people/searchKeys';
+
+export const DEFAULT_FILTER = 'current';
+
+const GROUPS = {
+    students: {
+        definition: studentDirectory,
+        searchDefinition: studentDirectoryBySearch,
+        filters: {
+            current: {},
+            noLogin: {
+                definition: studentDirectoryByHolder,
+                parameters: { holderId: null },
+                matches: (student) => !student.holderId,
+            },
+            noClass: {
+                definition: studentDirectoryByClassList,
+                parameters: { classIds: [] },
+                matches: (student) => student.classIds.length === 0,
+            },
+            removed: { parameters: { status: 'removed' }, matches: isEditableStudent },
+        },
+    },
+    staff: {
+        definition: memberDirectory,
+        searchDefinition: memberDirectoryBySearch,
+        filters: {
+            current: { parameters: { roles: STAFF_ROLES } },
+            teachers: { parameters: { roles: ['teacher'] } },
+            admins: { parameters: { roles: ['admin'] } },
+            removed: { parameters: { roles: STAFF_ROLES, status: 'removed' } },
+        },
+    },
+    families: {
+        definition: memberDirectory,
+        searchDefinition: memberDirectoryBySearch,
+        filters: {
+            current: { parameters: { roles: ['student'] } },
+            removed: { parameters: { roles: ['student'], status: 'removed' } },
+        },
+    },
+};
+
+export const GROUP_NAMES = Object.keys(GROUPS);
+
+export function listFilterNames(group) {
+    return Object.keys(GROUPS[group].filters);
+}
+
+function buildClassFilter(classId) {
+    return {
+        definition: studentDirectoryByClass,
+        parameters: { classId },
+        matches: (student) => student.classIds.includes(classId),
+    };
+}
+
+/** `filter` is one of the group's filter names, or a classId. */
+export function buildDirectoryQuery({ group, filter = DEFAULT_FILTER, searchText = '' }) {
+    const { definition: groupDefinition, searchDefinition, filters } = GROUPS[group];
+    const {
+        definition = groupDefinition,
+        parameters: filterParameters,
+        matches = () => true,
+    } = filters[filter] ?? buildClassFilter(filter);
+    const parameters = { status: 'active', ...filterParameters };
+    const terms = listSearchTerms(searchText);
+    if (terms.length === 0) return { definition, parameters, matches };
+    return {
+        definition: searchDefinition,
+        parameters: { ...parameters, searchTerm: terms[0] },
+        matches: (record) => matches(record) && matchesSearchTerms(record.searchKeys, terms),
+    };
+}
