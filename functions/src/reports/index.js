@@ -1,1 +1,1 @@
-export {};
+export { setAttentionThreshold } from './setAttentionThreshold.js';

@@ -1,0 +1,95 @@
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { FONTS } from '../../theme/theme';
+import { useStyles, useTheme } from '../../theme/useTheme';
+import { formatPercent } from '../../utils/format';
+import { AXIS_SECTION_COUNT, getAxisMaximum, getBarLayout } from '../../utils/reports/chartData';
+import { isTimeGrouping } from '../../utils/reports/reportRows';
+import AppText from '../common/AppText';
+
+const RATE_AXIS_MAXIMUM = 100;
+const Y_AXIS_WIDTH = 40;
+const LABEL_LINE_HEIGHT = 16;
+const ZERO_BAR_HEIGHT = 3;
+
+function PlotLabel({ text, width, lineCount = 1 }) {
+    const styles = useStyles(createStyles);
+    return (
+        <View style={[styles.labelBox, { width }]}>
+            <AppText isCentered allowFontScaling={false} numberOfLines={lineCount} style={styles.label}>
+                {text}
+            </AppText>
+        </View>
+    );
+}
+
+/** Draws listBars' result. It is the only module that imports the chart library, and is loaded on demand. */
+export default function BarPlot({ bars, isRate, grouping, width, height }) {
+    const styles = useStyles(createStyles);
+    const { colors, tones } = useTheme();
+    const plotWidth = width - Y_AXIS_WIDTH;
+    const layout = getBarLayout({ barCount: bars.length, plotWidth, grouping });
+    const axisMaximum = isRate ? RATE_AXIS_MAXIMUM : getAxisMaximum(bars.map((bar) => bar.value));
+
+    function toChartItem({ label, value, tone }, index) {
+        const axisLabel = layout.hasLabel(index) && {
+            labelComponent: () => (
+                <PlotLabel text={label} width={layout.labelWidth} lineCount={layout.labelLineCount} />
+            ),
+        };
+        if (value === null) return { value: 0, frontColor: 'transparent', ...axisLabel };
+
+        const valueLabel = layout.showsValues && {
+            topLabelComponent: () => (
+                <PlotLabel text={isRate ? formatPercent(value) : value} width={layout.labelWidth} />
+            ),
+        };
+        // A zero keeps a short bar, which tells it apart from a gap.
+        const minimumValue = (axisMaximum * ZERO_BAR_HEIGHT) / height;
+        const axisValue = Math.max(isRate ? value * RATE_AXIS_MAXIMUM : value, minimumValue);
+        return { value: axisValue, frontColor: tones[tone].fill, ...axisLabel, ...valueLabel };
+    }
+
+    return (
+        <BarChart
+            data={bars.map(toChartItem)}
+            width={plotWidth}
+            height={height}
+            barWidth={layout.barWidth}
+            spacing={layout.spacing}
+            initialSpacing={layout.spacing / 2}
+            endSpacing={0}
+            barBorderTopLeftRadius={4}
+            barBorderTopRightRadius={4}
+            maxValue={axisMaximum}
+            noOfSections={AXIS_SECTION_COUNT}
+            yAxisLabelSuffix={isRate ? '%' : ''}
+            yAxisLabelWidth={Y_AXIS_WIDTH}
+            yAxisTextStyle={styles.label}
+            yAxisThickness={0}
+            yAxisExtraHeight={LABEL_LINE_HEIGHT}
+            xAxisColor={colors.fieldBorder}
+            xAxisTextNumberOfLines={layout.labelLineCount}
+            rulesType="solid"
+            rulesColor={colors.line}
+            allowFontScaling={false}
+            disablePress
+            disableScroll={!layout.isScrollable}
+            showScrollIndicator={layout.isScrollable}
+            scrollToEnd={isTimeGrouping(grouping) && layout.isScrollable}
+            scrollAnimation={false}
+            nestedScrollEnabled
+        />
+    );
+}
+
+const createStyles = ({ colors }) =>
+    StyleSheet.create({
+        labelBox: { alignSelf: 'center' },
+        label: {
+            fontFamily: FONTS.regular,
+            fontSize: 12,
+            lineHeight: LABEL_LINE_HEIGHT,
+            color: colors.secondaryText,
+        },
+    });

@@ -1,0 +1,79 @@
+import { getAttentionPercent } from '@rehal/functions/domain/reports/attention';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useViewer } from '../../context/ViewerContext';
+import { useIsWide } from '../../hooks/useIsWide';
+import { joinDetails } from '../../utils/format';
+import { listBars } from '../../utils/reports/chartData';
+import AppText from '../common/AppText';
+import Column from '../common/Column';
+import ErrorNotice from '../common/ErrorNotice';
+
+const INITIAL_WIDTH = 280;
+const PLOT_HEIGHTS = { narrow: 112, wide: 176 };
+const AXIS_LABELS_HEIGHT = 40;
+
+/** Unlike React.lazy, a query can be retried after a failed download. */
+function useBarPlotModule() {
+    return useQuery({
+        queryKey: [null, 'barPlotModule'],
+        queryFn: () => import('./BarPlot'),
+        staleTime: Infinity,
+        networkMode: 'always',
+        structuralSharing: false,
+    });
+}
+
+/** `rows` are the table's, which is also the chart's text alternative. */
+export default function ReportChart({ rows, range, metric, grouping }) {
+    const { t } = useTranslation();
+    const attentionPercent = getAttentionPercent(useViewer().institution);
+    const height = useIsWide() ? PLOT_HEIGHTS.wide : PLOT_HEIGHTS.narrow;
+    const [width, setWidth] = useState(INITIAL_WIDTH);
+    const plotModule = useBarPlotModule();
+    const BarPlot = plotModule.data?.default;
+
+    const bars = listBars({ rows, metric, grouping, range, attentionPercent });
+    const yAxisTitle = joinDetails(
+        t(`reports.columns.${metric.mainColumn.key}`),
+        bars.some((bar) => bar.tone !== metric.tone) && t('reports.chart.lowBars', { attentionPercent }),
+    );
+    const xAxisTitle = joinDetails(
+        t(`reports.chart.axes.${grouping}`, { count: rows.length }),
+        bars.length < rows.length && t('reports.chart.truncated', { shownCount: bars.length }),
+    );
+    // A screen that is covered by another has no width.
+    const updateWidth = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
+
+    return (
+        <Column gap="xs">
+            <AppText variant="caption">{yAxisTitle}</AppText>
+            <ErrorNotice error={plotModule.error} onRetry={plotModule.refetch} />
+            <View
+                accessible
+                role="img"
+                aria-label={t('reports.chart.label', {
+                    title: t(`reports.titles.${metric.key}.${grouping}`),
+                })}
+                onLayout={updateWidth}
+                style={{ minHeight: height + AXIS_LABELS_HEIGHT }}
+            >
+                {BarPlot && (
+                    <BarPlot
+                        key={grouping}
+                        bars={bars}
+                        isRate={metric.mainColumn.isRate}
+                        grouping={grouping}
+                        width={width}
+                        height={height}
+                    />
+                )}
+            </View>
+            <AppText variant="caption" isCentered>
+                {xAxisTitle}
+            </AppText>
+        </Column>
+    );
+}

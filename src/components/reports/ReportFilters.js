@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/theme';
+import Column from '../common/Column';
+import Row from '../common/Row';
+import SelectField from '../common/SelectField';
+import PeriodField from './PeriodField';
+
+/** A null `classId` is every class. `periodState` is the result of usePeriod. */
+export default function ReportFilters({ classes, classId, onClassChange, periodState }) {
+    const { t } = useTranslation();
+    const classOptions = classes.map(({ id, name, isArchived }) => ({
+        value: id,
+        label: name,
+        description: isArchived ? t('attendance.classes.archived') : '',
+    }));
+    const allClassesOption = { value: null, label: t('reports.allClasses') };
+    return (
+        <Row gap="sm" style={styles.filters}>
+            <Column isFlexible>
+                <SelectField
+                    label={t('reports.columns.class')}
+                    isLabelHidden
+                    options={classes.length > 1 ? [allClassesOption, ...classOptions] : classOptions}
+                    value={classId}
+                    onChange={onClassChange}
+                />
+            </Column>
+            <Column isFlexible>
+                <PeriodField {...periodState} />
+            </Column>
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    filters: { paddingHorizontal: SPACING.gutter },
+});

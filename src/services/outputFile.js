@@ -1,0 +1,20 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** A file that is written in chunks and then shared, for content too large to hold in memory. */
+export function createOutputFile({ fileName, mimeType }) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    const handle = file.open();
+    return {
+        writeBytes: (bytes) => handle.writeBytes(bytes),
+        async share() {
+            handle.close();
+            await shareAsync(file.uri, { mimeType });
+        },
+        discard() {
+            handle.close();
+            file.delete();
+        },
+    };
+}

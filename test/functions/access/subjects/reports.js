@@ -1,0 +1,3 @@
+export default {
+    setAttentionThreshold: { allowed: ['admin'], buildInput: () => ({ attentionPercent: 85 }) },
+};

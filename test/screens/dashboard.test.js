@@ -1,0 +1,118 @@
+import { DAY_MS, MINUTE_MS } from '@rehal/functions/domain/time';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { CLOSED_SESSION, OPEN_SESSION, SCANNED_RECORD } from './support/attendanceRecords';
+import { BASE_RECORDS, NOW, TODAY } from './support/records';
+import { advanceTime, flushUpdates, renderApp } from './support/renderApp';
+import { DECEMBER, OTHER_CLASS, REPORT_RECORDS } from './support/reportRecords';
+
+const [INSTITUTION] = BASE_RECORDS['/institutions'];
+
+function renderDashboard(records, calls) {
+    return renderApp({
+        userId: 'admin',
+        path: 'dashboard',
+        records: { ...REPORT_RECORDS, sessions: [CLOSED_SESSION], ...records },
+        calls,
+    });
+}
+
+async function pressButton(name) {
+    fireEvent.press(screen.getAllByRole('button', { name })[0]);
+    await flushUpdates();
+}
+
+test('shows today’s attendance and how many registers are in', async () => {
+    await renderDashboard();
+    expect(screen.getByText('67%')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 3 · 1 of 2 registers')).toBeOnTheScreen();
+});
+
+test('shows a dash, not 0%, before the first register of the day', async () => {
+    await renderDashboard({ classMonths: [DECEMBER], sessions: [] });
+    expect(screen.getByText('–')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 2 registers')).toBeOnTheScreen();
+});
+
+test('flags a class once its late threshold passes without a session', async () => {
+    await renderDashboard({ classMonths: [DECEMBER], sessions: [] });
+    expect(screen.queryByText('Hifz 2 has no register')).toBeNull();
+    await advanceTime(5 * MINUTE_MS);
+    expect(screen.getByText('Hifz 2 has no register')).toBeOnTheScreen();
+});
+
+test('says why each pupil needs attention', async () => {
+    await renderDashboard();
+    expect(screen.getByRole('button', { name: 'Absent 3 times in a row' })).toHaveTextContent(/Bilal Osman/);
+    expect(screen.getByRole('button', { name: '50% over 4 weeks' })).toHaveTextContent(/Yusuf Ali/);
+});
+
+test('uses the institution’s own threshold', async () => {
+    await renderDashboard({ '/institutions': [{ ...INSTITUTION, attentionPercent: 50 }] });
+    expect(screen.queryByText('Yusuf Ali')).toBeNull();
+});
+
+test('saves a new threshold', async () => {
+    const setAttentionThreshold = jest.fn(() => ({}));
+    await renderDashboard({}, { setAttentionThreshold });
+    await pressButton('Set who needs attention');
+    await pressButton('Increase Attendance under (%)');
+    await pressButton('Save');
+    expect(setAttentionThreshold).toHaveBeenCalledWith(expect.objectContaining({ attentionPercent: 80 }));
+});
+
+test('the call button dials the guardian', async () => {
+    const { links } = await renderDashboard();
+    await pressButton('Call the guardian of Bilal Osman');
+    expect(links.openUrl).toHaveBeenCalledWith('tel:07700900123');
+});
+
+test('the call button says so when there is no number', async () => {
+    const { links } = await renderDashboard();
+    await pressButton('Call the guardian of Yusuf Ali');
+    expect(screen.getByText('There is no guardian’s number for Yusuf Ali')).toBeOnTheScreen();
+    expect(links.openUrl).not.toHaveBeenCalled();
+});
+
+test('recounts the arrivals of a session in progress each minute', async () => {
+    const { backend } = await renderDashboard({ sessions: [OPEN_SESSION], attendance: [SCANNED_RECORD] });
+    expect(screen.getByText('1 here so far')).toBeOnTheScreen();
+    const lateRecord = { ...SCANNED_RECORD, id: 'session-a_yusuf', status: 'late' };
+    act(() => backend.setRecords('attendance', [SCANNED_RECORD, lateRecord]));
+    await advanceTime(MINUTE_MS);
+    await flushUpdates();
+    expect(screen.getByText('2 here so far')).toBeOnTheScreen();
+});
+
+test('a long list of absentees opens in full in a sheet', async () => {
+    const studentIds = Array.from({ length: 9 }, (_, index) => `pupil-${index}`);
+    const mapStudents = (getValue) => Object.fromEntries(studentIds.map((id) => [id, getValue(id)]));
+    const roster = mapStudents((name) => ({ ...OTHER_CLASS.roster.sara, name }));
+    const sessions = { 'session-b': { day: TODAY, statuses: mapStudents(() => 'absent') } };
+    await renderDashboard({
+        classes: [{ ...OTHER_CLASS, studentIds, roster }],
+        classMonths: [{ id: 'class-b_2027-01', classId: OTHER_CLASS.id, month: '2027-01', sessions }],
+    });
+    expect(screen.queryByText('pupil-8')).toBeNull();
+    await pressButton('Show all 9, Absent today');
+    expect(screen.getByText('pupil-8')).toBeOnTheScreen();
+});
+
+test('a new institution sees "No classes" and the checklist', async () => {
+    await renderDashboard({ classes: [], classMonths: [], sessions: [] });
+    expect(screen.getByText('No classes – create one')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 5 done')).toBeOnTheScreen();
+});
+
+test('the checklist ticks off the steps that are done', async () => {
+    await renderDashboard({
+        '/institutions': [{ ...INSTITUTION, createdAt: NOW - DAY_MS }],
+        classMonths: [],
+        sessions: [],
+    });
+    expect(screen.getByText('3 of 5 done')).toBeOnTheScreen();
+});
+
+test('the checklist does not return after a long holiday', async () => {
+    await renderDashboard({ classMonths: [], sessions: [] });
+    expect(screen.queryByText('Getting started')).toBeNull();
+});
