@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import ErrorBoundary from '../components/common/ErrorBoundary';
 import BadgeCelebration from '../components/progress/BadgeCelebration';
+import RemembranceSync from '../components/remembrance/RemembranceSync';
 import { TabContext } from '../context/TabContext';
 import { useViewer } from '../context/ViewerContext';
 import { LAYOUT } from '../theme/theme';
@@ -32,6 +33,7 @@ export default function TabNavigator() {
                     <Tab.Screen key={name} name={name} component={component} />
                 ))}
             </Tab.Navigator>
+            {view === 'student' && <RemembranceSync />}
             {view === 'student' && <BadgeCelebration />}
         </>
     );

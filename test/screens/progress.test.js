@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { CELEBRATION_DURATION_MS } from '../../src/components/progress/BadgeCelebration';
-import { NOW, STUDENT_ID, TODAY } from './support/records';
+import { CLASS_ID, NOW, STUDENT_ID, TODAY } from './support/records';
 import { advanceTime, flushUpdates, renderApp } from './support/renderApp';
 
 const buildProgress = (fields) => [{ id: STUDENT_ID, studentId: STUDENT_ID, ...fields }];
@@ -68,6 +68,33 @@ describe('Progress', () => {
         expect(screen.getByText('A whole surah verified by your teacher')).toBeOnTheScreen();
         expect(screen.getByText('Earned on 7 January 2027')).toBeOnTheScreen();
     });
+});
+
+describe('the points history', () => {
+    test.each([
+        ['attendance', 5, { classId: CLASS_ID, status: 'present' }, 'Hifz 2', 'Present · Today'],
+        ['attendance', 0, { classId: CLASS_ID, status: 'absent' }, 'Hifz 2', 'Attendance corrected · Today'],
+        ['task', 20, { title: 'Pillars of salah' }, 'Pillars of salah', 'Task approved · Today'],
+        ['verse', 8, { surah: 67, verseCount: 4 }, 'Al-Mulk', '4 verses verified · Today'],
+        ['remembrance', 3, {}, 'Remembrance', '3 completed · Today'],
+    ])(
+        'explains a %s event of %i points',
+        async (reason, amount, detail, expectedTitle, expectedSubtitle) => {
+            const event = {
+                id: 'event',
+                studentId: STUDENT_ID,
+                reason,
+                amount,
+                detail,
+                day: TODAY,
+                createdAt: NOW,
+            };
+            await renderProgress({}, { path: 'progress/points', records: { pointsEvents: [event] } });
+            for (const text of [expectedTitle, expectedSubtitle, `+${amount}`]) {
+                expect(screen.getByText(text)).toBeOnTheScreen();
+            }
+        },
+    );
 });
 
 describe('the celebration', () => {

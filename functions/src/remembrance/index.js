@@ -1,1 +1,1 @@
-export {};
+export { onRemembranceCountsWritten } from './triggers.js';

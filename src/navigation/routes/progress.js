@@ -1,4 +1,5 @@
 import Trophy from 'lucide-react-native/icons/trophy';
+import PointsHistoryScreen from '../../screens/student/PointsHistoryScreen';
 import ProgressScreen from '../../screens/student/ProgressScreen';
 
 export default [
@@ -10,4 +11,5 @@ export default [
         icon: Trophy,
         labelKey: 'progress.title',
     },
+    { name: 'PointsHistory', path: 'progress/points', component: PointsHistoryScreen, views: ['student'] },
 ];

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/common/Button';
 import Screen from '../../components/common/Screen';
 import BadgeGrid from '../../components/progress/BadgeGrid';
 import PointsCard from '../../components/progress/PointsCard';
@@ -13,7 +14,19 @@ export default function ProgressScreen({ navigation }) {
     const today = useToday();
     const result = useProgress(useViewer().studentId);
     return (
-        <Screen title={t('progress.title')} subtitle={t('progress.subtitle')} result={result}>
+        <Screen
+            title={t('progress.title')}
+            subtitle={t('progress.subtitle')}
+            result={result}
+            action={
+                <Button
+                    label={t('progress.history.open')}
+                    variant="secondary"
+                    isCompact
+                    onPress={() => navigation.navigate('PointsHistory')}
+                />
+            }
+        >
             {(progress) => (
                 <>
                     <PointsCard progress={progress} today={today} />
@@ -22,7 +35,11 @@ export default function ProgressScreen({ navigation }) {
                         onOpenAttendance={() => navigation.navigate('MyAttendance')}
                     />
                     <BadgeGrid progress={progress} today={today} />
-                    <StreakCard progress={progress} today={today} />
+                    <StreakCard
+                        progress={progress}
+                        today={today}
+                        onPress={() => navigation.navigate('Remembrance')}
+                    />
                 </>
             )}
         </Screen>

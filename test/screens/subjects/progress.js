@@ -8,4 +8,5 @@ export default [
         records: { progress: [{ id: STUDENT_ID, points: 436 }] },
         expectedText: '436',
     },
+    { route: 'PointsHistory', userId: 'student', path: 'progress/points', expectedText: 'No points yet' },
 ];

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { TEXT_SCALES, useReadingPreferencesStore } from '../../context/readingPreferencesStore';
+import { SPACING, TYPOGRAPHY } from '../../theme/theme';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import SacredText from '../common/SacredText';
+
+const SHORT_PHRASE_MAX_LENGTH = 30;
+const ARABIC_SIZES = { shortPhrase: 40, passage: 26 };
+
+/** The item's text, in a card that shrinks and scrolls so that the counter stays on screen. */
+export default memo(function ItemText({ item }) {
+    const { textSize, showsTransliteration } = useReadingPreferencesStore();
+    const scale = TEXT_SCALES[textSize];
+    const arabicSize =
+        item.arabic.length <= SHORT_PHRASE_MAX_LENGTH ? ARABIC_SIZES.shortPhrase : ARABIC_SIZES.passage;
+    const arabicProps = { isQuran: Boolean(item.verses), isCentered: true, size: arabicSize * scale };
+    const bodyStyle = {
+        fontSize: TYPOGRAPHY.body.fontSize * scale,
+        lineHeight: TYPOGRAPHY.body.lineHeight * scale,
+    };
+    return (
+        <Card isPadded={false} style={styles.card}>
+            <ScrollView
+                testID="item-text"
+                tabIndex={0}
+                persistentScrollbar
+                contentContainerStyle={styles.content}
+            >
+                <AppText role="heading" aria-level={2} variant="captionStrong" tone="blue" isCentered>
+                    {item.title}
+                </AppText>
+                {item.basmala ? <SacredText {...arabicProps}>{item.basmala}</SacredText> : null}
+                <SacredText {...arabicProps}>{item.arabic}</SacredText>
+                {showsTransliteration && (
+                    <AppText tone="secondary" isCentered style={bodyStyle}>
+                        {item.transliteration}
+                    </AppText>
+                )}
+                <AppText isCentered style={bodyStyle}>
+                    {item.translation}
+                </AppText>
+                <AppText variant="caption" isCentered>
+                    {item.reference}
+                </AppText>
+            </ScrollView>
+        </Card>
+    );
+});
+
+const styles = StyleSheet.create({
+    card: { flexShrink: 1, overflow: 'hidden', marginHorizontal: SPACING.gutter },
+    content: { gap: SPACING.sm, padding: SPACING.lg },
+});
