@@ -1,6 +1,22 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { assertFileSize } from '../utils/imports/importErrors';
+
+/** Resolves to { name, bytes }, or null if cancelled. Any type is offered: Android gives CSV several. */
+export async function pickFile() {
+    const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    if (canceled) return null;
+    const cachedFile = new File(assets[0].uri);
+    try {
+        assertFileSize(cachedFile.size);
+        return { name: assets[0].name, bytes: await cachedFile.bytes() };
+    } finally {
+        // A roster holds children's details, which must not outlive a sign-out in the cache.
+        cachedFile.delete();
+    }
+}
 
 /** `content` is a string or a Uint8Array. */
 export async function shareFile({ fileName, mimeType, content }) {

@@ -1,6 +1,18 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { assertFileSize } from '../utils/imports/importErrors';
 import { copyText } from './clipboard';
 
 const DOWNLOAD_START_TIMEOUT_MS = 60_000;
+
+export async function pickFile() {
+    // With base64, the picker would read the whole file before its size is known.
+    const { canceled, assets } = await getDocumentAsync({ base64: false });
+    if (canceled) return null;
+    const [{ file, uri }] = assets;
+    URL.revokeObjectURL(uri);
+    assertFileSize(file.size);
+    return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+}
 
 export async function shareFile({ fileName, mimeType, content }) {
     const link = document.createElement('a');

@@ -1,0 +1,25 @@
+// Joiners are kept, because Persian and Urdu spelling depends on them.
+const INVISIBLE_PATTERN = /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+export function cleanCell(text) {
+    return text
+        .normalize('NFC')
+        .replace(INVISIBLE_PATTERN, '')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim();
+}
+
+export function countFilledCells(row) {
+    return row.cells.filter(Boolean).length;
+}
+
+export function isMajority(items, predicate) {
+    return items.filter(predicate).length > items.length / 2;
+}
+
+/** The items that share the highest score, in their original order. */
+export function listTopScoring(items, getScore) {
+    const scores = items.map(getScore);
+    const topScore = Math.max(...scores);
+    return items.filter((item, index) => scores[index] === topScore);
+}
