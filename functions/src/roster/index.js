@@ -1,1 +1,1 @@
-export {};
+export { importRoster } from './importRoster.js';

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import Card from '../common/Card';
+import Pill from '../common/Pill';
+import Row from '../common/Row';
+import SectionHeader from '../common/SectionHeader';
+import StatStrip from '../common/StatStrip';
+import ColumnFields from '../imports/ColumnFields';
+import MessageList from '../imports/MessageList';
+import QuestionCard from '../imports/QuestionCard';
+import SheetField from '../imports/SheetField';
+import Notice from '../common/Notice';
+import { compareByName } from '@rehal/functions/domain/text';
+
+const FIELD_NAMES = ['name', 'lastName', 'className', 'guardianPhone', 'guardianName', 'guardianLastName'];
+
+export default function RosterSummary({ importer, plan }) {
+    const { t } = useTranslation();
+    const { problems, warnings } = importer.reading;
+    const countRows = (status) => plan.rows.filter((row) => row.status === status).length;
+    return (
+        <>
+            <QuestionCard importer={importer} />
+            <StatStrip
+                stats={[
+                    { label: t('roster.stats.toAdd'), value: plan.students.length, tone: 'green' },
+                    { label: t('roster.stats.existing'), value: countRows('existing') },
+                    { label: t('roster.stats.newClasses'), value: plan.newClasses.length, tone: 'blue' },
+                ]}
+            />
+            {countRows('duplicate') > 0 && (
+                <Notice tone="amber" message={t('roster.duplicates', { count: countRows('duplicate') })} />
+            )}
+            <MessageList title={t('imports.problems')} tone="red" messages={problems} />
+            <MessageList title={t('imports.warnings')} tone="amber" messages={warnings} />
+            <SheetField importer={importer} />
+            <ColumnFields
+                importer={importer}
+                fields={FIELD_NAMES.map((name) => ({ name, label: t(`roster.fields.${name}`) }))}
+            />
+            {plan.newClasses.length > 0 && !plan.exceededLimit && (
+                <>
+                    <SectionHeader title={t('roster.newClasses')} count={plan.newClasses.length} />
+                    <Card>
+                        <Row gap="sm" isWrapping>
+                            {[...plan.newClasses].sort(compareByName).map(({ key, name, addedCount }) => (
+                                <Pill
+                                    key={key}
+                                    tone="blue"
+                                    label={t('roster.classSize', { name, size: addedCount })}
+                                />
+                            ))}
+                        </Row>
+                    </Card>
+                </>
+            )}
+        </>
+    );
+}

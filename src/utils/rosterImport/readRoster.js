@@ -1,0 +1,137 @@
+import { getClassKey } from '@rehal/functions/domain/roster/classPlan';
+import { ROSTER_MAX_ROWS } from '@rehal/functions/domain/roster/schemas';
+import { NAME_MAX_LENGTH } from '@rehal/functions/domain/schemas';
+import { countFilledCells, isMajority } from '../imports/cells.js';
+import { applyColumnChoices } from '../imports/columns.js';
+import { ImportError } from '../imports/importErrors.js';
+import { createColumnConfirmation, createMessage, createQuestion } from '../imports/messages.js';
+import { detectRosterColumns } from './detectRosterColumns.js';
+import { findRosterRows } from './findRosterRows.js';
+import { isScientificNotation, parsePhone } from './parsePhone.js';
+
+// Leaves room for titles and other sheets, and refuses a huge table before any cell is parsed.
+const TABLE_MAX_ROWS = 2 * ROSTER_MAX_ROWS;
+
+const PLACEHOLDER_PATTERN = /^([-–—?.0]+|n\/?a|none|nil|null|unknown|tb[acd])$/i;
+const SPREADSHEET_ERROR_PATTERN = /^#([A-Z/0]+[!?]|N\/A)/;
+const LOST_LETTERS_PATTERN = /\uFFFD|\?\?|\?\p{L}/u;
+
+function assertRowCount(rowCount, maximum) {
+    if (rowCount <= maximum) return;
+    throw new ImportError(`rowCount ${rowCount} exceeds ${maximum}`, 'roster.errors.tooManyRows', {
+        maximum: ROSTER_MAX_ROWS,
+    });
+}
+
+function readFields({ cells }, mapping) {
+    const getCell = (field) => cells[mapping[field]] ?? '';
+    const getOptionalCell = (field) =>
+        LOST_LETTERS_PATTERN.test(getCell(field))
+            ? getCell(field)
+            : getCell(field).replace(PLACEHOLDER_PATTERN, '');
+    return {
+        name: `${getCell('name')} ${getCell('lastName')}`.trim(),
+        className: getOptionalCell('className'),
+        guardianName: `${getOptionalCell('guardianName')} ${getOptionalCell('guardianLastName')}`.trim(),
+        phoneText: getOptionalCell('guardianPhone'),
+    };
+}
+
+/** Returns [fault, text], or null. */
+function findFault({ name, className, guardianName, phoneText }) {
+    if (name === '') return ['missingName', ''];
+    for (const text of [name, className, guardianName]) {
+        if (LOST_LETTERS_PATTERN.test(text)) return ['lostLetters', text];
+        if (SPREADSHEET_ERROR_PATTERN.test(text)) return ['spreadsheetError', text];
+        if (text.length > NAME_MAX_LENGTH) return ['tooLong', text];
+    }
+    if (!/\p{L}/u.test(name) || name.includes('@')) return ['notAName', name];
+    if (isScientificNotation(phoneText)) return ['shortenedPhone', phoneText];
+    return phoneText && !parsePhone(phoneText) ? ['notAPhone', phoneText] : null;
+}
+
+/** An unquoted separator inside a value pushes the row's last cell into a column that few rows fill. */
+function listOverflowColumns({ columns, rows }) {
+    const lastHeadingIndex = columns.findLastIndex(({ heading }) => heading);
+    if (lastHeadingIndex === -1) return [];
+    return columns
+        .slice(lastHeadingIndex + 1)
+        .filter(({ cells, labelKey }) => !labelKey && cells.length <= rows.length / 2);
+}
+
+function listWarnings(table, validRows) {
+    const overflowColumns = listOverflowColumns(table);
+    const hasDetailedRows = isMajority(table.rows, (row) => countFilledCells(row) > 1);
+    return validRows.flatMap((row) => {
+        const values = { name: row.fields.name };
+        if (overflowColumns.some(({ index }) => row.cells[index]))
+            return [createMessage('roster.warnings.extraCells', values, row)];
+        return hasDetailedRows && countFilledCells(row) === 1
+            ? [createMessage('roster.warnings.onlyName', values, row)]
+            : [];
+    });
+}
+
+/** A class keeps its first spelling, and a list of "Khan, Maryam" is turned round. */
+function buildEntries(validRows) {
+    const isSurnameFirst = isMajority(validRows, ({ fields }) => fields.name.includes(','));
+    const classNamesByKey = new Map();
+    return validRows.map(({ fields, line, sheet }) => {
+        const classKey = getClassKey(fields.className);
+        if (!classNamesByKey.has(classKey)) classNamesByKey.set(classKey, fields.className);
+        return {
+            line,
+            sheet,
+            name: isSurnameFirst ? fields.name.replace(/^([^,]+?) ?, ?([^,]+)$/, '$2 $1') : fields.name,
+            className: classNamesByKey.get(classKey),
+            guardianName: fields.guardianName,
+            guardianPhone: parsePhone(fields.phoneText) ?? '',
+        };
+    });
+}
+
+function readEntries(table, mapping) {
+    const rows = table.rows.map((row) => {
+        const fields = readFields(row, mapping);
+        return { ...row, fields, fault: findFault(fields) };
+    });
+    const validRows = rows.filter((row) => !row.fault);
+    const toProblem = ({ fault: [fault, text], ...row }) =>
+        createMessage(
+            `roster.problems.${fault}`,
+            { text: text.slice(0, NAME_MAX_LENGTH), maximum: NAME_MAX_LENGTH },
+            row,
+        );
+    return {
+        entries: buildEntries(validRows),
+        problems: rows.filter((row) => row.fault).map(toProblem),
+        warnings: listWarnings(table, validRows),
+    };
+}
+
+function listQuestions(mapping, needsConfirmation) {
+    if (mapping.name === null) return [createQuestion('name', createMessage('roster.questions.nameColumn'))];
+    return needsConfirmation ? [createColumnConfirmation()] : [];
+}
+
+/**
+ * Reads a table of readTable.js as { entries, problems, warnings, questions, columns, mapping, sheetNames }.
+ * An entry is { line, sheet, name, className, guardianName, guardianPhone }.
+ */
+export function readRoster(tableRows, choices = {}) {
+    assertRowCount(tableRows.length, TABLE_MAX_ROWS);
+    const table = findRosterRows(tableRows, choices.sheetNames);
+    assertRowCount(table.rows.length, ROSTER_MAX_ROWS);
+    if (table.rows.length === 0)
+        throw new ImportError('The table has no data rows', 'roster.errors.noPupils');
+
+    const { mapping: detectedMapping, isCertain } = detectRosterColumns(table);
+    const mapping = applyColumnChoices(detectedMapping, choices);
+    return {
+        ...readEntries(mapping.name === null ? { ...table, rows: [] } : table, mapping),
+        questions: listQuestions(mapping, !isCertain && !choices.areColumnsConfirmed),
+        columns: table.columns,
+        mapping,
+        sheetNames: table.sheetNames,
+    };
+}
