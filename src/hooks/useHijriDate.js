@@ -1,3 +1,7 @@
+import { useViewer } from '../context/ViewerContext';
+import { formatHijriDate } from '../utils/timetable/formatHijriDate';
+import { useToday } from './useClock';
+
 export function useHijriDate() {
-    return null;
+    return formatHijriDate(useToday(), useViewer().institution.hijriShiftDays);
 }

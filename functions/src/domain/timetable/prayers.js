@@ -18,6 +18,10 @@ export function findUnorderedPrayer(times) {
     return PRAYERS.find((prayer, index) => !isOrdered(prayer, index)) ?? null;
 }
 
+export function areTimesEqual(first, second) {
+    return PRAYERS.every((prayer) => first[prayer] === second[prayer]);
+}
+
 /** Joins `prayerTimes` records into one object of times by day. */
 export function mergeMonthRecords(monthRecords) {
     return Object.assign({}, ...monthRecords.map((record) => record.days));

@@ -1,0 +1,40 @@
+import { getMonth } from '@rehal/functions/domain/time';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+import ImportSteps from '../../components/imports/ImportSteps';
+import TimetablePreview from '../../components/timetable/TimetablePreview';
+import { showToast } from '../../context/feedbackStore';
+import { useImport } from '../../hooks/useImport';
+import { useVisibleMonth } from '../../hooks/useTimetable';
+
+export default function TimetableImportScreen({ route, navigation }) {
+    const { t } = useTranslation();
+    const visibleMonth = useVisibleMonth();
+    const importer = useImport(async () => {
+        const { readTimetable } = await import('../../utils/timetable/readTimetable');
+        return (rows, choices) => readTimetable(rows, { visibleMonth, ...choices });
+    });
+
+    function finishImport(savedDays) {
+        const savedMonths = savedDays.map(getMonth);
+        showToast(t('timetable.import.saved', { count: savedDays.length }));
+        importer.allowLeaving();
+        navigation.popTo('Timetable', {
+            month: savedMonths.includes(visibleMonth) ? visibleMonth : savedMonths[0],
+        });
+    }
+
+    return (
+        <ImportSteps
+            importer={importer}
+            title={t('timetable.import.title')}
+            icon={CalendarClock}
+            heading={t('timetable.import.heading')}
+            description={t('timetable.import.description')}
+            example={t('timetable.import.example')}
+            startsWithPaste={route.params?.source === 'paste'}
+        >
+            <TimetablePreview importer={importer} onSaved={finishImport} />
+        </ImportSteps>
+    );
+}

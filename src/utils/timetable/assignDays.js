@@ -1,0 +1,161 @@
+import { addDays, getWeekday } from '@rehal/functions/domain/time';
+import { countFilledCells, isMajority, listTopScoring } from '../imports/cells.js';
+import { createMessage, createQuestion } from '../imports/messages.js';
+import { listDateWords, listWeekdays } from './calendarNames.js';
+import { completeDates, inferFirstMonth } from './completeDates.js';
+import { countConsecutiveDates } from './detectDateColumns.js';
+import { isHijriHeading, isTimeHeading } from './headings.js';
+import { DATE_ORDERS, parseDateCells, parseMonth, parseTitle } from './parseDate.js';
+import { isTime } from './parseTime.js';
+
+const HIJRI_MONTH_MAX_DAYS = 30;
+const MIN_DAY_ROW_CELL_COUNT = 3;
+
+export function isRealDay(day) {
+    return !Number.isNaN(Date.parse(day)) && addDays(day, 0) === day;
+}
+
+/** A row with few readable times is still a day if it is filled in like one. */
+function isDayRow(row) {
+    return row.hasTimes || (countFilledCells(row) >= MIN_DAY_ROW_CELL_COUNT && row.cells.some(isTime));
+}
+
+/** A timetable runs day by day, so the order that yields the most consecutive dates is the right one. */
+function readDateCells(cells, choices) {
+    const readings = (choices.dateOrder ? [choices.dateOrder] : DATE_ORDERS).map((dateOrder) => ({
+        dateOrder,
+        partsList: parseDateCells(cells, dateOrder),
+    }));
+    const [best, rival] = listTopScoring(
+        readings,
+        ({ partsList }) => partsList.filter(Boolean).length + countConsecutiveDates(partsList),
+    );
+    const ambiguousCell =
+        rival?.dateOrder === 'monthFirst' &&
+        cells.find((cell, index) => best.partsList[index]?.date !== rival.partsList[index]?.date);
+    if (!ambiguousCell) return { partsList: best.partsList, questions: [] };
+    const options = [best, rival].map(({ dateOrder }) => ({
+        value: dateOrder,
+        reason: `timetable.questions.${dateOrder}`,
+    }));
+    const message = createMessage('timetable.questions.dateOrder', { text: ambiguousCell });
+    return { partsList: best.partsList, questions: [createQuestion('dateOrder', message, options)] };
+}
+
+function addMonthAndYearCells(parts, { cells }, mapping) {
+    if (parts === null || parts.month !== null || !cells[mapping.month]) return parts;
+    const month = parseMonth(cells[mapping.month]);
+    const year = /^20\d\d$/.test(cells[mapping.year]) ? Number(cells[mapping.year]) : null;
+    return month && { ...parts, month, year };
+}
+
+/** A year without a month counts only in the first title, since a repeated one would undo a new year. */
+function addTitleDates(partsList, rows, visibleMonth) {
+    const firstRow = rows.find((row) => row.hasTimes);
+    return partsList.map((parts, index) => {
+        if (parts === null) return null;
+        const titleDates = (rows[index].titles ?? []).map((title) =>
+            parseTitle(title, Number(visibleMonth.slice(0, 4))),
+        );
+        const month = parts.month ?? titleDates.find((title) => title.month)?.month ?? null;
+        const yearTitle = titleDates.find(
+            (title) => title.year && (title.month ? title.month === month : rows[index] === firstRow),
+        );
+        return { ...parts, month, year: parts.year ?? yearTitle?.year ?? null };
+    });
+}
+
+/** Rows numbered from 1 under a title such as "Ramadan 1448" count the days of that month. */
+function countsHijriDays(partsList, rows) {
+    const dates = partsList.filter(Boolean);
+    const isNumberedFromOne = dates.every((parts, index) => parts.month === null && parts.date === index + 1);
+    return (
+        isNumberedFromOne &&
+        dates.length <= HIJRI_MONTH_MAX_DAYS &&
+        rows.find((row) => row.hasTimes).titles.some(isHijriHeading)
+    );
+}
+
+function findWeekdayMismatch(datedRows, columns) {
+    const listCellWeekdays = (cell = '') => listWeekdays(listDateWords(cell).join(' '));
+    const weekdayColumn = columns.find(
+        ({ cells }) =>
+            cells[0] !== cells[1] &&
+            isMajority(cells.slice(0, 7), (cell) => listCellWeekdays(cell).length > 0),
+    );
+    return datedRows.find(({ day, cells, weekdays }) => {
+        const statedWeekdays = weekdayColumn ? listCellWeekdays(cells[weekdayColumn.index]) : weekdays;
+        return (
+            day && isRealDay(day) && statedWeekdays.length > 0 && !statedWeekdays.includes(getWeekday(day))
+        );
+    });
+}
+
+/** Where the year or month was inferred, the file's weekdays show whether it was inferred rightly. */
+function listWeekdayQuestions(datedRows, columns) {
+    const row = findWeekdayMismatch(datedRows, columns);
+    if (!row) return [];
+    const message = createMessage('timetable.questions.weekday', { day: row.day }, row);
+    return [
+        createQuestion('areWeekdaysIgnored', message, [
+            { value: true, reason: 'timetable.questions.ignoreWeekdays' },
+        ]),
+    ];
+}
+
+function assignConsecutiveDays({ columns, rows }, visibleMonth, choices) {
+    const firstDay = choices.firstDay ?? `${visibleMonth}-01`;
+    const datedRows = rows
+        .filter(isDayRow)
+        .map((row, index) => ({ ...row, day: addDays(firstDay, index), weekdays: [] }));
+    const hasUnreadDates = columns.some(
+        ({ heading, sample }) => !isTimeHeading(heading) && !isTime(sample) && /\p{N}/u.test(sample),
+    );
+    const needsFirstDay = hasUnreadDates && !choices.firstDay;
+    return {
+        rows: datedRows,
+        start: { firstDay: needsFirstDay ? null : firstDay },
+        questions: needsFirstDay
+            ? [createQuestion('firstDay', createMessage('timetable.questions.firstDay'))]
+            : listWeekdayQuestions(datedRows, columns),
+    };
+}
+
+function createHijriQuestion(dateIndex) {
+    return createQuestion('date', createMessage('timetable.questions.hijriNumbers'), [
+        { value: dateIndex, reason: 'timetable.questions.gregorianDays' },
+        { value: null, reason: 'timetable.questions.hijriDays' },
+    ]);
+}
+
+/**
+ * Returns { rows, start, questions }. Each row gains `day`, which is null if its date is unreadable.
+ * `start` is what was assumed: { firstMonth, hasMonths }, { firstDay }, or {} if the file has full dates.
+ */
+export function assignDays(table, mapping, visibleMonth, choices) {
+    if (mapping.date === null) return assignConsecutiveDays(table, visibleMonth, choices);
+    const { columns, rows } = table;
+    const { partsList: cellParts, questions } = readDateCells(
+        rows.map((row) => row.cells[mapping.date]),
+        choices,
+    );
+    const rowParts = cellParts.map((parts, index) => addMonthAndYearCells(parts, rows[index], mapping));
+    const titledParts = addTitleDates(rowParts, rows, visibleMonth);
+    const partsList = choices.firstMonth
+        ? titledParts.map((parts) => parts && { ...parts, year: null })
+        : titledParts;
+    const firstMonth = choices.firstMonth ?? inferFirstMonth(partsList, visibleMonth);
+    const days = completeDates(partsList, firstMonth);
+    const datedRows = rows
+        .map((row, index) => ({ ...row, day: days[index], weekdays: partsList[index]?.weekdays ?? [] }))
+        .filter((row) => row.day !== null || isDayRow(row));
+    if (rowParts.find(Boolean)?.year) return { rows: datedRows, start: {}, questions };
+
+    const hijriQuestions = countsHijriDays(rowParts, rows) ? [createHijriQuestion(mapping.date)] : [];
+    return {
+        // A perpetual timetable lists 29 February for the years that have one.
+        rows: datedRows.filter(({ day }) => !day?.endsWith('-02-29') || isRealDay(day)),
+        start: { firstMonth, hasMonths: partsList.some((parts) => parts?.month) },
+        questions: [...questions, ...hijriQuestions, ...listWeekdayQuestions(datedRows, columns)],
+    };
+}

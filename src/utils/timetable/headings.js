@@ -1,0 +1,75 @@
+import { PRAYERS } from '@rehal/functions/domain/timetable/prayers';
+import { createTagger, listWords } from '../imports/words.js';
+
+// Case, accents, apostrophes and doubled letters are folded, so "Ishaa" and "'Ishā" are both "isha".
+const getTag = createTagger({
+    fajr: `fajr fajar fajir fajer fadjr fadjer fadschr fagr fejr fecr fazr fojr fojor fayr subh subuh sobh soubh
+        shubuh subah sobeh sabah sabahu zora dawn alfajiri subax morgengebet فجر صبح ফজর фаджр`,
+    dhuhr: `dhuhr duhr dhur duhur dhuhur dhuhar dhohr dohr dhor dhohor dhouhr douhr thuhr thuhur zuhr zuhur zuhar
+        zohr zohar zohor zoher zouhr dzuhur johr öğle öğlen podne dreka mittag mittagsgebet adhuhuri ظهر ظہر যোহর জোহর зухр`,
+    asr: `asr asar aser asir ashar asor ikindi ikindija ikindia nachmittag nachmittagsgebet alasiri casar
+        عصر আসর аср`,
+    maghrib: `maghrib magrib maghreb magreb maghrb magrhib mughrib maghrib akşam akšam akshami abend abendgebet
+        magharibi maqrib مغرب মাগরিব магриб`,
+    isha: `isha ishah esha eshah icha ischa isya isyak isja ichae ishai yatsı jacija jacia nacht nachtgebet
+        cisha عشاء ইশা এশা иша`,
+    fastStart: 'imsak imsaku sehri sahri sehar sahur suhur suhoor sahoor إمساك سحور سحری',
+    noon: 'noon midday',
+    sunset: 'sunset iftar iftari berbuka sonnenuntergang coucher غروب إفطار',
+    asrMethod: 'hanafi shafi shafii mithl mithal',
+    otherTime: `sunrise sunup rise shuruq shuruk shurooq shurook shorooq shorouk shourouk shoroeq shouruq chourouk
+        chourouq syuruk terbit güneş izlazak sonnenaufgang zonsopgang zonsopkomst lever ishraq duha dhuha zawal
+        midnight tahajjud qiyam kıble شروق طلوع ضحى زوال`,
+    extraPrayer: 'jumuah jumua jumah juma jumat taraweeh tarawih جمعة تراويح',
+    start: 'begins begin beginning start starts début بداية',
+    adhan: 'adhan athan azan adzan ezan أذان',
+    end: 'end ends ending',
+    congregation: `jamah jamat jama jammat jemaah jamaah jt jam j iqamah iqama iqamat iqomah ikama ikamet iq
+        congregation cemaat إقامة جماعة جماعت`,
+    hijri: `hijri hijrah hijra hijriah hicri hégire islamic lunar ah muharram safar rabi jumada jamadi rajab
+        shaban shawwal dhul هجري محرم صفر ربيع جمادى رجب شعبان شوال`,
+    ramadan: 'ramadan ramadhan ramazan ramzan roza رمضان',
+    date: 'date datum tarikh tarih tanggal tgl fecha data dato gregorian miladi masihi تاريخ ميلادي дата',
+    day: 'day dag tag jour hari gün día giorno dan يوم',
+    month: 'month maand monat mois bulan ay mes mese شهر',
+    year: 'year jaar jahr année tahun yıl año سنة',
+});
+
+const TIME_TAGS = [...PRAYERS, 'fastStart', 'noon', 'sunset', 'otherTime', 'extraPrayer', 'congregation'];
+const QUALIFIER_TAGS = ['start', 'adhan', 'congregation', 'asrMethod'];
+const SUBSTITUTE_TAGS = { fajr: 'fastStart', dhuhr: 'noon', maghrib: 'sunset' };
+
+// Database exports join words without a separator, as in "fajriqamah".
+const JOINED_SUFFIX_PATTERN = /(begin|start|iqam|jama|time)/gi;
+
+/** The set of tags of the heading's words. */
+export function getHeadingTags(heading) {
+    const words = listWords(heading.replace(JOINED_SUFFIX_PATTERN, ' $1'));
+    return new Set(words.map((word) => getTag(word) ?? getTag(word.replace(/^[ae]l/, ''))).filter(Boolean));
+}
+
+function hasAnyTag(heading, tags) {
+    const headingTags = getHeadingTags(heading);
+    return tags.some((tag) => headingTags.has(tag));
+}
+
+export const isPrayerHeading = (heading) => hasAnyTag(heading, PRAYERS);
+export const isTimeHeading = (heading) => hasAnyTag(heading, TIME_TAGS);
+export const isQualifierHeading = (heading) => hasAnyTag(heading, QUALIFIER_TAGS);
+export const isHijriHeading = (heading) => hasAnyTag(heading, ['hijri', 'ramadan']);
+
+/**
+ * How a heading relates to `prayer`: 'start' ("Fajr begins"), 'named' ("Fajr"), 'substitute' ("Sunset" for
+ * Maghrib), 'congregation', or null if it does not.
+ */
+export function getPrayerRelation(heading, prayer) {
+    const tags = getHeadingTags(heading);
+    const isNamed =
+        tags.has(prayer) || (prayer === 'asr' && tags.has('asrMethod') && !isPrayerHeading(heading));
+    const isSubstitute = tags.has(SUBSTITUTE_TAGS[prayer]);
+    if (!isNamed && !isSubstitute) return null;
+    if (tags.has('otherTime') || (tags.has('end') && !isSubstitute)) return null;
+    if (tags.has('congregation')) return 'congregation';
+    if (!isNamed || isSubstitute || tags.has('extraPrayer')) return 'substitute';
+    return tags.has('start') ? 'start' : 'named';
+}

@@ -1,0 +1,96 @@
+// "Date parts" are { year, month, date, weekdays }. The year and month are null where the text omits them.
+import { toLatinDigits } from '@rehal/functions/domain/text';
+import { addDays } from '@rehal/functions/domain/time';
+import { isNumber } from '../imports/words.js';
+import { getMonthNumber, isFullMonthName, listDateWords, listWeekdays } from './calendarNames.js';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'];
+
+const EXCEL_EPOCH_DAY = '1899-12-30';
+const EXCEL_SERIAL_PATTERN = /^[3-6]\d{4}$/;
+const TRAILING_TIME_PATTERN = /[T ]\d{1,2}:\d\d[\d:.+-]*Z?( ?[AP]M)?$/i;
+const FILLER_WORDS = new Set(['st', 'nd', 'rd', 'th', 'er', 'of', 'de', 'م']);
+const TIMESTAMP_TITLE_PATTERN = /export|generat|print|updat|creat|download|issued/i;
+
+/** The year is checked so that a Hijri date is never taken for a Gregorian one. */
+function buildParts(yearText, month, date) {
+    const year = yearText === undefined ? null : Number(yearText.length === 2 ? `20${yearText}` : yearText);
+    const isValid =
+        (year === null || (year >= 1990 && year < 2100)) &&
+        (month === null || (month >= 1 && month <= 12)) &&
+        date >= 1 &&
+        date <= 31;
+    return isValid ? { year, month: month === null ? null : Number(month), date: Number(date) } : null;
+}
+
+function parseNumbers(numbers, dateOrder) {
+    const [first, second, third] = numbers;
+    if (numbers.length === 1) return buildParts(undefined, null, first);
+    if (numbers.length === 3 && (first.length === 4 || dateOrder === 'yearFirst'))
+        return buildParts(first, second, third);
+    return dateOrder === 'dayFirst' ? buildParts(third, second, first) : buildParts(third, first, second);
+}
+
+function parseNumbersWithMonth(numbers, month) {
+    if (numbers.length > 2) return null;
+    const [first, second] = numbers;
+    return first.length === 4 ? buildParts(first, month, second) : buildParts(second, month, first);
+}
+
+/** Date parts, or null. With `hasMonthNames` false, "mar" is the French Tuesday and not March. */
+export function parseDate(cell, { dateOrder = 'dayFirst', hasMonthNames = true } = {}) {
+    const text = toLatinDigits(cell)
+        .replace(TRAILING_TIME_PATTERN, '')
+        .replace(/^(\d+)\.0$/, '$1');
+    const words = listDateWords(
+        EXCEL_SERIAL_PATTERN.test(text) ? addDays(EXCEL_EPOCH_DAY, Number(text)) : text,
+    );
+    const numbers = words.filter(isNumber);
+    if (numbers.length === 0 || numbers.length > 3 || text.includes(':')) return null;
+
+    const names = words.filter((word) => !isNumber(word) && !FILLER_WORDS.has(word));
+    const monthName = hasMonthNames ? names.filter(getMonthNumber).at(-1) : undefined;
+    const weekdayLists = names.filter((name) => name !== monthName).map(listWeekdays);
+    if (weekdayLists.some((weekdays) => weekdays.length === 0)) return null;
+    // In "18 Wed 1", the second number is the Hijri day and not a month.
+    if (!monthName && numbers.length === 2 && !/\d[./-]\d/.test(text)) return null;
+
+    const parts = monthName
+        ? parseNumbersWithMonth(numbers, getMonthNumber(monthName))
+        : parseNumbers(numbers, dateOrder);
+    return parts && { ...parts, weekdays: weekdayLists.flat() };
+}
+
+export function parseDateCells(cells, dateOrder) {
+    const partsList = cells.map((cell) => parseDate(cell, { dateOrder }));
+    const namedMonths = partsList.filter((parts) => parts?.month);
+    const isMarchAWeekday =
+        partsList.some((parts) => parts?.month === null && parts.weekdays.length > 0) &&
+        namedMonths.every((parts) => parts.weekdays.length === 0);
+    return isMarchAWeekday
+        ? cells.map((cell) => parseDate(cell, { dateOrder, hasMonthNames: false }))
+        : partsList;
+}
+
+/** A cell of a month column, as a number from 1 to 12, or null. */
+export function parseMonth(cell) {
+    const [word = ''] = listDateWords(cell);
+    return isNumber(word) && word >= 1 && word <= 12 ? Number(word) : getMonthNumber(word);
+}
+
+/**
+ * The { year, month } at which a title such as "February / March 2026" starts; either may be null. Short
+ * words ("may") and distant years ("Est. 2004") count only beside another part of a date.
+ */
+export function parseTitle(title, currentYear) {
+    const words = TIMESTAMP_TITLE_PATTERN.test(title) ? [] : listDateWords(title);
+    const isDatePart = (word = '') => isNumber(word) || getMonthNumber(word) !== null;
+    const isCertainName = (word, index) =>
+        words.length === 1 || (word.length > 3 && isFullMonthName(word)) || isDatePart(words[index + 1]);
+    const months = words.filter(isCertainName).map(getMonthNumber).filter(Boolean);
+    const years = words
+        .filter((word) => /^20\d\d$/.test(word) && (months.length > 0 || Math.abs(word - currentYear) <= 1))
+        .map(Number);
+    const startsInPreviousYear = years.length === 1 && months[0] > months.at(-1);
+    return { year: startsInPreviousYear ? years[0] - 1 : (years[0] ?? null), month: months[0] ?? null };
+}
