@@ -2,7 +2,7 @@ import { defineCallable } from '../core/defineFunction.js';
 import { createPermissionError, createPreconditionError } from '../core/errors.js';
 import { requireClassAccess, requireRecord } from '../core/guards.js';
 import { listUnique } from '../domain/arrays.js';
-import { buildEnrolment, getEnrolmentId } from '../domain/paths/enrolments.js';
+import { buildEnrolment, canEnrol, getEnrolmentId } from '../domain/paths/enrolments.js';
 import { enrolmentsByPath } from '../domain/paths/queries.js';
 import {
     enrolInPathSchema,
@@ -16,9 +16,7 @@ import { loadClock } from '../tasks/loadClock.js';
 import { saveAssignments } from '../tasks/saveAssignments.js';
 import { syncEnrolment } from './syncEnrolment.js';
 
-async function loadStudentIdsToEnrol(transaction, { pathId, classId, studentIds }) {
-    if (!isValidPath(await requireRecord(transaction, 'paths', pathId)))
-        throw createPreconditionError(`pathId "${pathId}" has invalid steps`);
+async function loadStudentIdsToEnrol(transaction, { classId, studentIds }) {
     const rosterIds = listAssignableStudentIds(await requireRecord(transaction, 'classes', classId));
     if (studentIds?.some((studentId) => !rosterIds.includes(studentId))) {
         throw createPreconditionError(
@@ -37,6 +35,8 @@ export const enrolInPath = defineCallable(
         requireClassAccess(membership, classId);
         const clock = await loadClock(store, now);
         return store.runTransaction(async (transaction) => {
+            const path = await requireRecord(transaction, 'paths', pathId);
+            if (!isValidPath(path)) throw createPreconditionError(`pathId "${pathId}" has invalid steps`);
             const studentIds = await loadStudentIdsToEnrol(transaction, input);
             const enrolmentIds = studentIds.map((studentId) => getEnrolmentId(pathId, studentId));
             const storedEnrolments = await transaction.getMany('pathEnrolments', enrolmentIds);
@@ -45,12 +45,13 @@ export const enrolInPath = defineCallable(
                     (studentId, index) =>
                         storedEnrolments[index] ?? buildEnrolment({ pathId, studentId, now }),
                 )
-                .filter(({ status }) => status !== 'active')
+                .filter((enrolment) => canEnrol(enrolment, path))
                 .map((enrolment) => ({ ...enrolment, classId, status: 'active' }));
             const changes = await Promise.all(
                 enrolments.map((enrolment) => syncEnrolment(transaction, { enrolment, clock })),
             );
             saveAssignments(transaction, changes.flat());
+            return { enrolledCount: enrolments.length };
         });
     },
 );

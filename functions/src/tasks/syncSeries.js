@@ -21,9 +21,11 @@ async function saveCopy(transaction, { storedCopy, copy, clock, announcesAdditio
         clock,
         announcesAdditions,
     });
-    if (!copy) transaction.delete('tasks', taskId);
-    else if (!isDeepStrictEqual({ ...copy, assignedCount }, storedCopy))
-        transaction.set('tasks', taskId, { ...copy, assignedCount });
+    // A day without students, as in an archived class, keeps no copy.
+    const nextCopy = copy && assignedCount > 0 ? { ...copy, assignedCount } : null;
+    if (isDeepStrictEqual(nextCopy, storedCopy)) return;
+    if (nextCopy) transaction.set('tasks', taskId, nextCopy);
+    else transaction.delete('tasks', taskId);
 }
 
 /** Makes today's copy match the series. Resolves to the time at which the next copy is due, or null. */
@@ -34,7 +36,7 @@ export async function syncSeries(transaction, { series, clock, announcesAddition
         seriesId: series.id,
         limit: CATCH_UP_DAY_COUNT + 1,
     });
-    const storedCopy = recentCopies.find((copy) => copy.day === today);
+    const storedCopy = recentCopies.find((copy) => copy.day === today) ?? null;
     const earlierCopies = recentCopies.filter((copy) => copy !== storedCopy);
 
     if (repeatsOn(series.repeat, today)) {

@@ -19,8 +19,10 @@ export function listUnreleasedSteps(path, releasedSteps) {
     return path.steps.filter((step) => !releasedSteps.some(({ id }) => id === step.id));
 }
 
-export function findCurrentStep(enrolment) {
-    return enrolment.releasedSteps.find((step) => !step.isApproved) ?? null;
+/** A student who completed the path can be enrolled again for steps that were added since. */
+export function canEnrol({ status, releasedSteps }, path) {
+    if (status === 'completed') return listUnreleasedSteps(path, releasedSteps).length > 0;
+    return status !== 'active';
 }
 
 export function buildStepTask({ id, path, step, stepOrder, enrolment, today, timezone, now }) {

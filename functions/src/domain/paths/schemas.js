@@ -9,7 +9,8 @@ export const STEP_MAX_DAYS_ALLOWED = 90;
 
 export const stepSchema = taskContentSchema.extend({
     id: idSchema,
-    daysAllowed: z.number().int().min(1).max(STEP_MAX_DAYS_ALLOWED).nullish(),
+    // Null and 0 both mean no time limit.
+    daysAllowed: z.number().int().min(0).max(STEP_MAX_DAYS_ALLOWED).nullish(),
     passage: passageSchema.nullish(),
 });
 
@@ -17,7 +18,7 @@ export const pathSchema = z.object({
     title: titleSchema,
     steps: z
         .array(stepSchema)
-        .min(1, 'paths.validation.stepRequired')
+        .min(1)
         .max(PATH_MAX_STEP_COUNT)
         .refine((steps) => listUnique(steps.map((step) => step.id)).length === steps.length),
 });

@@ -4,7 +4,7 @@ import { compositeIdSchema, idSchema, titleSchema } from '../schemas.js';
 export const TASK_TYPES = ['reading', 'memorisation', 'written', 'practice'];
 export const DESCRIPTION_MAX_LENGTH = 2000;
 export const NOTE_MAX_LENGTH = 2000;
-export const FEEDBACK_MAX_LENGTH = 1000;
+const FEEDBACK_MAX_LENGTH = 1000;
 export const TASK_MAX_POINTS = 100;
 export const CHOSEN_STUDENTS_MAX_COUNT = 300;
 export const REVIEW_MAX_ASSIGNMENT_COUNT = 300;
@@ -17,11 +17,12 @@ export const taskContentSchema = z.object({
     points: z.number().int().min(0).max(TASK_MAX_POINTS),
 });
 
-export const noteSchema = z.string().trim().max(NOTE_MAX_LENGTH);
+export const submissionSchema = z.object({ note: z.string().trim().max(NOTE_MAX_LENGTH) });
 
 const assignmentIdsSchema = z.array(compositeIdSchema).min(1).max(REVIEW_MAX_ASSIGNMENT_COUNT);
 const feedbackSchema = z.string().trim().max(FEEDBACK_MAX_LENGTH);
 
+export const feedbackFormSchema = z.object({ feedback: feedbackSchema });
 export const approveAssignmentSchema = z.object({
     assignmentIds: assignmentIdsSchema,
     feedback: feedbackSchema.nullish(),

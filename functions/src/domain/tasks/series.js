@@ -2,8 +2,6 @@
 // each matching day gets a "copy", which is a task that the server writes.
 import { addDays, getDayEnd, getWeekday, listDays, MINUTE_MS, toTimestamp } from '../time.js';
 
-export const REPEAT_MAX_DAY_COUNT = 366;
-
 export function repeatsOn({ weekdays, untilDay }, day) {
     return day <= untilDay && weekdays.includes(getWeekday(day));
 }

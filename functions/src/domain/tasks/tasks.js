@@ -4,7 +4,7 @@ import { getAssignmentId, isOpen } from './assignments.js';
 
 /** The rules deny clients this id prefix, so nobody can occupy the id of a daily copy or a path step. */
 export const GENERATED_ID_PREFIX = 'auto-';
-export const UNDATED_OPEN_DAY_COUNT = 30;
+const UNDATED_OPEN_DAY_COUNT = 30;
 /** How long after its due time a daily copy can still be handed in. */
 export const CATCH_UP_DAY_COUNT = 7;
 
@@ -14,9 +14,9 @@ export function getClosesAt({ repeat, dueAt, createdAt }, timezone) {
     return dueAt ?? createdAt + UNDATED_OPEN_DAY_COUNT * DAY_MS;
 }
 
-/** A missing or archived class has nobody to give tasks to. */
+/** `schoolClass` is null if it was deleted. */
 export function listAssignableStudentIds(schoolClass) {
-    return schoolClass && !schoolClass.isArchived ? schoolClass.studentIds : [];
+    return schoolClass?.studentIds ?? [];
 }
 
 /** The rules cannot tie `studentIds` to the class, so any id that is not on the roster is ignored. */

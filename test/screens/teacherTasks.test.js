@@ -1,0 +1,279 @@
+import { DAY_MS } from '@rehal/functions/domain/time';
+import { cleanup, screen } from '@testing-library/react-native';
+import { pressButton, pressByRole, typeText } from './support/interactions';
+import { BASE_RECORDS, CLASS_ID, NOW } from './support/records';
+import { answerDialog, renderApp, setDeviceState } from './support/renderApp';
+import { buildAssignmentRecord, PATH, PATH_RECORDS, TASK, TASK_RECORDS } from './support/taskRecords';
+
+const CALLS = {
+    approveAssignment: () => ({}),
+    revokeApproval: () => ({}),
+    takeOverTasks: () => ({ taskCount: 2 }),
+};
+
+function renderStaffApp(path, { userId = 'teacher', ...records } = {}) {
+    return renderApp({
+        userId,
+        path,
+        records: { ...TASK_RECORDS, ...PATH_RECORDS, ...records },
+        calls: CALLS,
+    });
+}
+
+function listWrites(backend, collection = 'tasks') {
+    return backend.commit.mock.calls
+        .flatMap(([, writes]) => writes)
+        .filter((write) => write.collection === collection);
+}
+
+describe('the Task Editor', () => {
+    test('refuses a task without a title', async () => {
+        const { backend } = await renderStaffApp('edit-task');
+
+        await pressButton('Assign task');
+
+        expect(screen.getByText('Fill this in')).toBeOnTheScreen();
+        expect(listWrites(backend)).toEqual([]);
+    });
+
+    test('assigns to chosen pupils, due at the start of the next class', async () => {
+        const { backend } = await renderStaffApp('edit-task');
+        await typeText('Title', 'Read page 12');
+        await pressByRole('radio', 'Next class');
+        await pressByRole('radio', 'Chosen pupils');
+        await pressButton('Pupils: Choose');
+        await pressByRole('checkbox', 'Yusuf Ali');
+        await pressButton('Done');
+
+        await pressButton('Assign task');
+
+        expect(listWrites(backend)).toMatchObject([
+            {
+                operation: 'set',
+                data: { classId: CLASS_ID, studentIds: ['yusuf'], dueAt: Date.parse('2027-01-12T17:00:00Z') },
+            },
+        ]);
+    });
+
+    test('saves a repeat on the chosen weekdays', async () => {
+        const { backend } = await renderStaffApp('edit-task');
+        await typeText('Title', 'Read one page');
+        await pressByRole('radio', 'Repeats');
+        await pressByRole('checkbox', 'Fri');
+
+        await pressButton('Assign task');
+
+        expect(listWrites(backend)[0].data).toMatchObject({
+            dueAt: null,
+            repeat: { weekdays: [1, 2, 3, 4, 6, 7], untilDay: '2027-02-04', dueTime: '20:00' },
+        });
+    });
+
+    test('fills an empty form from the chosen path step', async () => {
+        const { backend } = await renderStaffApp('edit-task');
+        await pressButton(/^Learning path and step/);
+        await pressByRole('radio', /The positions/);
+
+        await pressButton('Assign task');
+
+        expect(listWrites(backend)[0].data).toMatchObject({
+            title: 'The positions',
+            pathId: PATH.id,
+            stepOrder: 2,
+        });
+    });
+
+    test('duplicates a task to another class', async () => {
+        const classes = [
+            ...BASE_RECORDS.classes,
+            { ...BASE_RECORDS.classes[0], id: 'class-b', name: 'Fiqh 1' },
+        ];
+        const { backend } = await renderStaffApp(`edit-task?sourceId=${TASK.id}`, {
+            userId: 'admin',
+            classes,
+        });
+
+        await pressButton('Assign task');
+
+        expect(listWrites(backend)).toMatchObject([
+            {
+                operation: 'set',
+                data: { classId: 'class-b', title: TASK.title, points: 20, createdBy: 'admin' },
+            },
+        ]);
+    });
+
+    test('saves an edit of a past task without asking for a new date', async () => {
+        const dueAt = NOW - DAY_MS;
+        const { backend } = await renderStaffApp(`edit-task/${TASK.id}`, { tasks: [{ ...TASK, dueAt }] });
+        await typeText('Title', 'Pillars of prayer');
+
+        await pressButton('Save changes');
+
+        expect(listWrites(backend)).toMatchObject([
+            { operation: 'update', id: TASK.id, data: { title: 'Pillars of prayer', dueAt } },
+        ]);
+    });
+
+    test('keeps the text after a failed save, and retries under the same id', async () => {
+        const { backend } = await renderStaffApp('edit-task');
+        await typeText('Title', 'Read page 12');
+        backend.commit.mockRejectedValueOnce({ code: 'unavailable' });
+
+        await pressButton('Assign task');
+        expect(screen.getByText(/couldn’t connect/)).toBeOnTheScreen();
+        await pressButton('Assign task');
+
+        const [firstWrite, secondWrite] = listWrites(backend);
+        expect(secondWrite).toEqual(firstWrite);
+    });
+});
+
+describe('a task draft', () => {
+    async function restartApp() {
+        cleanup();
+        await renderStaffApp('edit-task');
+    }
+
+    beforeEach(async () => {
+        await renderStaffApp('edit-task');
+        await typeText('Title', 'Read page 12');
+        await restartApp();
+    });
+
+    test('survives a restart', () => {
+        expect(screen.getByDisplayValue('Read page 12')).toBeOnTheScreen();
+    });
+
+    test.each(['Assign task', 'Discard'])('is gone after "%s"', async (label) => {
+        await pressButton(label);
+        await restartApp();
+
+        expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+        expect(screen.queryByText('This is your unsaved draft.')).toBeNull();
+    });
+});
+
+describe('reviewing', () => {
+    const expectLastCall = (backend, name, studentIds) =>
+        expect(backend.call.mock.lastCall.slice(0, 2)).toMatchObject([
+            name,
+            { assignmentIds: studentIds.map((studentId) => `${TASK.id}_${studentId}`) },
+        ]);
+
+    test('lists the queue oldest first', async () => {
+        const assignments = ['bilal', 'yusuf'].map((studentId, index) =>
+            buildAssignmentRecord({ studentId, status: 'submitted', updatedAt: NOW - index * DAY_MS }),
+        );
+        await renderStaffApp('task-review', { assignments });
+
+        const names = screen
+            .getAllByText(/^(Bilal Osman|Yusuf Ali)$/)
+            .map((element) => element.props.children);
+        expect(names).toEqual(['Yusuf Ali', 'Bilal Osman']);
+    });
+
+    test('approves the selected pupils in one call, including work on paper', async () => {
+        const { backend } = await renderStaffApp(`tasks/${TASK.id}`);
+        await pressButton('Select all');
+
+        await pressButton('Approve 2 selected');
+
+        expectLastCall(backend, 'approveAssignment', ['bilal', 'maryam']);
+    });
+
+    test('offers Undo after an approval', async () => {
+        const { backend } = await renderStaffApp('task-review');
+        await pressButton('Approve 1 submitted');
+
+        await pressButton('Undo');
+
+        expectLastCall(backend, 'revokeApproval', ['bilal']);
+    });
+
+    test('takes back an earlier approval', async () => {
+        const { backend } = await renderStaffApp(`tasks/${TASK.id}`);
+        await pressButton(/Yusuf Ali/);
+        await pressButton('Take back approval');
+
+        await answerDialog(true);
+
+        expectLastCall(backend, 'revokeApproval', ['yusuf']);
+    });
+
+    test('asks for feedback before a return', async () => {
+        const { backend } = await renderStaffApp('task-review');
+        await pressButton(/Bilal Osman/);
+
+        await pressButton('Return');
+
+        expect(screen.getByText('Say what needs another try')).toBeOnTheScreen();
+        expect(backend.call).not.toHaveBeenCalled();
+    });
+
+    test('is disabled offline', async () => {
+        await renderStaffApp('task-review');
+
+        await setDeviceState({ isOnline: false });
+
+        expect(screen.getByRole('button', { name: 'Approve 1 submitted' })).toBeDisabled();
+    });
+});
+
+describe('a task’s menu', () => {
+    test('lets its author delete it', async () => {
+        const { backend } = await renderStaffApp(`tasks/${TASK.id}`);
+        await pressButton('More actions');
+        await pressButton('Delete');
+
+        await answerDialog(true);
+
+        expect(listWrites(backend)).toMatchObject([{ operation: 'delete', id: TASK.id }]);
+    });
+
+    test('offers a co-teacher Take over instead of Edit once the author has left', async () => {
+        await renderStaffApp(`tasks/${TASK.id}`, { tasks: [{ ...TASK, createdBy: 'departed' }] });
+        await pressButton('More actions');
+        expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+
+        await pressButton(/Take over/);
+
+        expect(screen.getByText('2 tasks are now yours')).toBeOnTheScreen();
+    });
+});
+
+describe('the path editor', () => {
+    async function saveStepIds(backend) {
+        await pressButton('Save path');
+        return listWrites(backend, 'paths')[0].data.steps.map(({ id }) => id);
+    }
+
+    test('reorders steps and keeps their ids', async () => {
+        const { backend } = await renderStaffApp(`edit-path/${PATH.id}`);
+
+        await pressButton('Move step 3 up');
+
+        expect(await saveStepIds(backend)).toEqual(['step-1', 'step-3', 'step-2']);
+    });
+
+    test('restores a removed step with Undo', async () => {
+        const { backend } = await renderStaffApp(`edit-path/${PATH.id}`);
+        await pressButton('Remove step 2');
+        expect(screen.queryByDisplayValue('The positions')).toBeNull();
+
+        await pressButton('Undo');
+
+        expect(await saveStepIds(backend)).toEqual(['step-1', 'step-2', 'step-3']);
+    });
+
+    test('opens a collapsed step that has an error', async () => {
+        await renderStaffApp(`edit-path/${PATH.id}`);
+        await pressButton('Show details of step 1');
+        await typeText('Points', '101');
+        await pressButton('Hide details of step 1');
+
+        await pressButton('Save path');
+
+        expect(screen.getByText('Use 100 or less')).toBeOnTheScreen();
+    });
+});
