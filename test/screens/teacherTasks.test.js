@@ -1,5 +1,5 @@
 import { DAY_MS } from '@rehal/functions/domain/time';
-import { cleanup, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pressButton, pressByRole, typeText } from './support/interactions';
 import { BASE_RECORDS, CLASS_ID, NOW } from './support/records';
 import { answerDialog, renderApp, setDeviceState } from './support/renderApp';
@@ -131,7 +131,7 @@ describe('the Task Editor', () => {
 
 describe('a task draft', () => {
     async function restartApp() {
-        cleanup();
+        screen.unmount();
         await renderStaffApp('edit-task');
     }
 
