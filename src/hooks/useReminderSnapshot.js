@@ -15,8 +15,8 @@ import { useInstitution } from './useViewers';
 const selectRecords = (results) => results.flat().filter(Boolean);
 
 /** Undefined until the server confirms it, since the background task may have stored newer data than the cache's. */
-function useConfirmedRecords(sources, options) {
-    const { data, isStale } = useLiveSources(sources, selectRecords, options);
+function useConfirmedRecords(sources) {
+    const { data, isStale } = useLiveSources(sources, selectRecords, { retention: 'permanent' });
     return isStale ? undefined : data;
 }
 
@@ -33,7 +33,7 @@ export function useReminderSnapshot(membership, preferences) {
     const institution = useInstitution(institutionId).data;
     useSnapshotField(membership, 'institution', institution);
 
-    const students = useConfirmedRecords(listStudentSources(membership), { retention: 'permanent' });
+    const students = useConfirmedRecords(listStudentSources(membership));
     useSnapshotField(membership, 'students', students);
 
     const today = institution && getDay(now, institution.timezone);

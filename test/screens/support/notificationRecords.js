@@ -1,5 +1,5 @@
 import { addDays, HOUR_MS, listDays } from '@rehal/functions/domain/time';
-import { NOW, STUDENT_ID, TODAY } from './records';
+import { CLASS_ID, NOW, STUDENT_ID, TODAY } from './records';
 
 export const PRAYER_TIMES = { fajr: '06:25', dhuhr: '12:12', asr: '13:52', maghrib: '16:12', isha: '17:49' };
 
@@ -7,6 +7,26 @@ export const PRAYER_TIMES = { fajr: '06:25', dhuhr: '12:12', asr: '13:52', maghr
 export function buildPrayerMonth(dayCount, times = PRAYER_TIMES) {
     const days = listDays(TODAY, addDays(TODAY, dayCount - 1));
     return { id: '2027-01', month: '2027-01', days: Object.fromEntries(days.map((day) => [day, times])) };
+}
+
+export function buildDueAssignment(fields) {
+    return {
+        id: `task-a_${STUDENT_ID}`,
+        taskId: 'task-a',
+        studentId: STUDENT_ID,
+        classId: CLASS_ID,
+        title: 'Pillars of salah',
+        description: '',
+        type: 'written',
+        points: 20,
+        status: 'assigned',
+        returnCount: 0,
+        day: addDays(TODAY, 2),
+        dueAt: NOW + 48 * HOUR_MS,
+        createdAt: NOW - HOUR_MS,
+        updatedAt: NOW - HOUR_MS,
+        ...fields,
+    };
 }
 
 export function buildAnnouncement(fields) {

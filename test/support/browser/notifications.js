@@ -1,5 +1,7 @@
 /** Runs in the page. Records each notification, and still hands it to the browser. */
 function installRecorder() {
+    // A new page starts on about:blank, which has no service worker API.
+    if (!window.isSecureContext) return;
     window.shownNotifications = [];
     window.Notification = class extends window.Notification {
         constructor(title, options) {
@@ -37,4 +39,9 @@ export async function tapNotification(page, text) {
         const data = { type: 'notificationclick', target: notification.data.target };
         return navigator.serviceWorker.dispatchEvent(new MessageEvent('message', { data }));
     }, text);
+}
+
+/** Waits until the page has its first copy of the notices. Only later ones become notifications. */
+export async function waitForNoticeFeed(page) {
+    await page.waitForFunction(() => localStorage.getItem('rehal/notifications')?.includes('"cursor"'));
 }
