@@ -1,15 +1,12 @@
 import { getSurah, getSurahPassage } from '@rehal/functions/domain/memorisation/quran';
 import { passageSchema } from '@rehal/functions/domain/memorisation/schemas';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeIssue } from '../../utils/describeIssue';
 import Button from '../common/Button';
 import Column from '../common/Column';
-import FieldButton from '../common/FieldButton';
 import Row from '../common/Row';
 import StepperField from '../common/StepperField';
-import SurahSheet from './SurahSheet';
+import SurahField from './SurahField';
 
 function VerseField({ name, passage, onChange }) {
     const { t } = useTranslation();
@@ -29,22 +26,14 @@ function VerseField({ name, passage, onChange }) {
 /** `value` is a passage, or null. Choosing a surah selects all its verses. */
 export default function PassageField({ value, onChange, label, hint, error, isRequired = false }) {
     const { t } = useTranslation();
-    const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-    function selectSurah(surah) {
-        if (surah !== value?.surah) onChange(getSurahPassage(surah));
-        setIsSheetOpen(false);
-    }
-
     return (
         <Column>
-            <FieldButton
+            <SurahField
                 label={label ?? t('memorisation.passage.surah')}
                 hint={hint}
                 error={error}
-                text={value && getSurah(value.surah).name}
-                icon={ChevronDown}
-                onPress={() => setIsSheetOpen(true)}
+                value={value?.surah}
+                onChange={(surah) => onChange(getSurahPassage(surah))}
             />
             {value && (
                 <Row isWrapping>
@@ -58,13 +47,6 @@ export default function PassageField({ value, onChange, label, hint, error, isRe
                     variant="plain"
                     isCompact
                     onPress={() => onChange(null)}
-                />
-            )}
-            {isSheetOpen && (
-                <SurahSheet
-                    value={value?.surah}
-                    onSelect={selectSurah}
-                    onClose={() => setIsSheetOpen(false)}
                 />
             )}
         </Column>

@@ -1,3 +1,8 @@
+import { useViewer } from '../../context/ViewerContext';
+import { useMemorisationSummary } from '../../hooks/useMemorisation';
+import DueRevision from './DueRevision';
+
 export default function TodayRevision() {
-    return null;
+    const summary = useMemorisationSummary(useViewer().studentId).data;
+    return summary ? <DueRevision summary={summary} /> : null;
 }

@@ -1,8 +1,52 @@
-import { getSurah } from '@rehal/functions/domain/memorisation/quran';
+import {
+    findJuz,
+    getSurah,
+    groupIntoRanges,
+    listCoveredVerses,
+} from '@rehal/functions/domain/memorisation/quran';
 import i18n from '../../i18n/i18n';
+import { formatList, joinDetails } from '../format';
+
+export function formatRange({ fromVerse, toVerse }) {
+    return fromVerse === toVerse ? String(fromVerse) : `${fromVerse}–${toVerse}`;
+}
+
+/** The i18n values for a set of verses: their `count`, and `verses` such as "1–5, 9". */
+export function getVerseValues(verses) {
+    return { count: verses.length, verses: formatList(groupIntoRanges(verses).map(formatRange)) };
+}
+
+export function describeVerses(surah, verses) {
+    return i18n.t('memorisation.passage.verses', { surah: getSurah(surah).name, ...getVerseValues(verses) });
+}
 
 /** For example "Al-Mulk, verses 1–10". */
-export function describePassage({ surah, fromVerse, toVerse }) {
-    const key = fromVerse === toVerse ? 'memorisation.passage.verse' : 'memorisation.passage.range';
-    return i18n.t(key, { surah: getSurah(surah).name, fromVerse, toVerse });
+export function describePassage(passage) {
+    return describePassages([passage]);
+}
+
+/** Passages of one surah, or a run of surahs such as "An-Naba to An-Nas". */
+export function describePassages(passages) {
+    const [first, last] = [passages[0], passages.at(-1)];
+    if (first.surah === last.surah)
+        return describeVerses(first.surah, listCoveredVerses(passages, first.surah));
+
+    const describeEnd = ({ surah, fromVerse, toVerse }) => {
+        const { name, verseCount } = getSurah(surah);
+        if (fromVerse === 1 && toVerse === verseCount) return name;
+        return i18n.t('memorisation.passage.part', {
+            surah: name,
+            verses: formatRange({ fromVerse, toVerse }),
+        });
+    };
+    return i18n.t('memorisation.passage.span', { first: describeEnd(first), last: describeEnd(last) });
+}
+
+/** For example "30 verses · Juz 29". */
+export function describeSurahExtent({ number, verseCount }) {
+    const juz = formatRange({ fromVerse: findJuz(number, 1), toVerse: findJuz(number, verseCount) });
+    return joinDetails(
+        i18n.t('memorisation.verseCount', { count: verseCount }),
+        i18n.t('memorisation.juz', { juz }),
+    );
 }

@@ -10,6 +10,7 @@ const ALTERNATIVE_NAMES = {
     40: ['Al-Mu’min', 'المؤمن'],
     41: ['Ha-Mim Sajda', 'حم السجدة'],
     58: ['Al-Mujadala'],
+    62: ['Al-Juma'],
     67: ['Tabarak', 'تبارك'],
     76: ['Ad-Dahr', 'الدهر'],
     78: ['Amma', 'عم'],

@@ -6,7 +6,6 @@ export { SURAHS };
 
 export const SURAH_COUNT = SURAHS.length;
 export const JUZ_NUMBERS = JUZ_BOUNDS.map(({ number }) => number);
-export const QURAN_VERSE_COUNT = SURAHS.reduce((sum, { verseCount }) => sum + verseCount, 0);
 export const SURAH_MAX_VERSE_COUNT = Math.max(...SURAHS.map(({ verseCount }) => verseCount));
 
 /** Returns undefined unless `surah` is a surah's number. */

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { describeSurahExtent } from '../../utils/memorisation/describePassage';
+import CheckMark from '../common/CheckMark';
+import ListRow from '../common/ListRow';
+
+/** A surah in a list of choices. Pass the `role` 'radio' or 'checkbox'. */
+export default function SurahOption({ surah, isChecked, ...rowProps }) {
+    const { t } = useTranslation();
+    return (
+        <ListRow
+            aria-checked={isChecked}
+            title={t('memorisation.numberedSurah', surah)}
+            subtitle={describeSurahExtent(surah)}
+            trailing={<CheckMark isChecked={isChecked} />}
+            {...rowProps}
+        />
+    );
+}

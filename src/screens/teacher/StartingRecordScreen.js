@@ -1,0 +1,154 @@
+import { toggleItem } from '@rehal/functions/domain/arrays';
+import { JUZ_NUMBERS, SURAHS } from '@rehal/functions/domain/memorisation/quran';
+import { mapStartingVerses } from '@rehal/functions/domain/memorisation/startingRecord';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/common/Button';
+import CardList from '../../components/common/CardList';
+import ChipField from '../../components/common/ChipField';
+import NoMatches from '../../components/common/NoMatches';
+import Notice from '../../components/common/Notice';
+import Screen from '../../components/common/Screen';
+import SearchField from '../../components/common/SearchField';
+import SegmentedControl from '../../components/common/SegmentedControl';
+import SubmitFooter from '../../components/common/SubmitFooter';
+import SurahOption from '../../components/memorisation/SurahOption';
+import { showToast } from '../../context/feedbackStore';
+import { useCall } from '../../hooks/useCall';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useMemorisationSummary } from '../../hooks/useMemorisation';
+import { usePupilName } from '../../hooks/usePupilNames';
+import { searchSurahs } from '../../utils/memorisation/searchSurahs';
+
+const MODES = ['juz', 'surahs'];
+const JUZ_OPTIONS = JUZ_NUMBERS.map((juz) => ({ value: juz, label: String(juz) })).reverse();
+
+function JuzChoices({ juzNumbers, onChange }) {
+    const { t } = useTranslation();
+    const hasAll = juzNumbers.length === JUZ_NUMBERS.length;
+    return (
+        <>
+            <ChipField
+                label={t('memorisation.starting.wholeJuz')}
+                options={JUZ_OPTIONS}
+                value={juzNumbers}
+                onChange={onChange}
+                isMultiple
+            />
+            <Button
+                label={t(hasAll ? 'common.selectNone' : 'common.selectAll')}
+                variant="plain"
+                isCompact
+                onPress={() => onChange(hasAll ? [] : JUZ_NUMBERS)}
+            />
+        </>
+    );
+}
+
+function SurahChoices({ record: { surahs, juzNumbers }, header, onChange }) {
+    const { t } = useTranslation();
+    const [searchText, setSearchText] = useState('');
+    const juzVersesBySurah = mapStartingVerses({ surahs: [], juzNumbers });
+
+    function renderSurah(surah) {
+        const isInChosenJuz = juzVersesBySurah.get(surah.number).length === surah.verseCount;
+        return (
+            <SurahOption
+                role="checkbox"
+                surah={surah}
+                isChecked={isInChosenJuz || surahs.includes(surah.number)}
+                disabled={isInChosenJuz}
+                onPress={() => onChange(toggleItem(surahs, surah.number))}
+            />
+        );
+    }
+
+    return (
+        <CardList
+            items={searchText ? searchSurahs(searchText) : [...SURAHS].reverse()}
+            getKey={({ number }) => String(number)}
+            renderRow={renderSurah}
+            header={
+                <>
+                    {header}
+                    <SearchField
+                        label={t('memorisation.searchSurahs')}
+                        value={searchText}
+                        onChange={setSearchText}
+                    />
+                </>
+            }
+            empty={<NoMatches />}
+        />
+    );
+}
+
+export default function StartingRecordScreen({ route, navigation }) {
+    const { t } = useTranslation();
+    const { studentId } = route.params;
+    const name = usePupilName(studentId);
+    const result = useMemorisationSummary(studentId);
+    const [mode, setMode] = useState('juz');
+    const [editedRecord, setEditedRecord] = useState(null);
+    const saving = useCall('saveStartingRecord');
+    const allowLeaving = useDiscardGuard(editedRecord !== null);
+    const record = editedRecord ?? result.data?.startingRecord;
+
+    async function saveRecord() {
+        if (!(await saving.run({ studentId, ...record }))) return;
+        showToast(t('memorisation.starting.saved'));
+        allowLeaving();
+        navigation.goBack();
+    }
+
+    const header = (
+        <>
+            <Notice message={t('memorisation.starting.explanation')} />
+            <SegmentedControl
+                label={t('memorisation.list.mode')}
+                options={MODES.map((value) => ({ value, label: t(`memorisation.list.${value}`) }))}
+                value={mode}
+                onChange={setMode}
+            />
+        </>
+    );
+
+    return (
+        <Screen
+            title={t('memorisation.starting.title')}
+            subtitle={name}
+            result={result}
+            isScrollable={mode === 'juz'}
+            footer={
+                record && (
+                    <SubmitFooter
+                        action={saving}
+                        label={t('memorisation.starting.save', {
+                            count: [...mapStartingVerses(record).values()].flat().length,
+                        })}
+                        disabled={!editedRecord}
+                        onPress={saveRecord}
+                    />
+                )
+            }
+        >
+            {() =>
+                mode === 'juz' ? (
+                    <>
+                        {header}
+                        <JuzChoices
+                            juzNumbers={record.juzNumbers}
+                            onChange={(juzNumbers) => setEditedRecord({ ...record, juzNumbers })}
+                        />
+                    </>
+                ) : (
+                    <SurahChoices
+                        record={record}
+                        header={header}
+                        onChange={(surahs) => setEditedRecord({ ...record, surahs })}
+                    />
+                )
+            }
+        </Screen>
+    );
+}
