@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
+import Column from '../components/common/Column';
 import ErrorBoundary from '../components/common/ErrorBoundary';
 import BadgeCelebration from '../components/progress/BadgeCelebration';
 import RemembranceSync from '../components/remembrance/RemembranceSync';
@@ -11,11 +13,19 @@ import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
-const renderScreenLayout = ({ children }) => (
-    <TabContext value>
-        <ErrorBoundary>{children}</ErrorBoundary>
-    </TabContext>
-);
+function TabScene({ children }) {
+    // A browser keeps hidden tabs in the page, where the keyboard could otherwise reach their controls.
+    const isFocused = useIsFocused();
+    return (
+        <TabContext value>
+            <Column isFlexible gap="none" inert={!isFocused}>
+                <ErrorBoundary>{children}</ErrorBoundary>
+            </Column>
+        </TabContext>
+    );
+}
+
+const renderScreenLayout = ({ children }) => <TabScene>{children}</TabScene>;
 
 export default function TabNavigator() {
     const { view } = useViewer();

@@ -63,5 +63,5 @@ const createStyles = ({ colors }) =>
     StyleSheet.create({
         area: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
         disc: { borderRadius: RADIUS.round, backgroundColor: colors.card },
-        value: { fontFamily: FONTS.bold, fontVariant: ['tabular-nums'] },
+        value: { fontFamily: FONTS.bold },
     });

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { TEXT_SCALES, useReadingPreferencesStore } from '../../context/readingPreferencesStore';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import RowGroup from '../common/RowGroup';
 import SegmentedControl from '../common/SegmentedControl';
 import Sheet from '../common/Sheet';
+import SwitchRow from '../common/SwitchRow';
 
 export default function CounterOptionsSheet({ canReset, onReset, onClose }) {
     const { t } = useTranslation();
@@ -39,18 +41,15 @@ export default function CounterOptionsSheet({ canReset, onReset, onClose }) {
                 value={preferences.textSize}
                 onChange={(textSize) => useReadingPreferencesStore.setState({ textSize })}
             />
-            <AppText variant="label">{t('remembrance.options.transliteration')}</AppText>
-            <SegmentedControl
-                label={t('remembrance.options.transliteration')}
-                options={[
-                    { value: true, label: t('remembrance.options.show') },
-                    { value: false, label: t('remembrance.options.hide') },
-                ]}
-                value={preferences.showsTransliteration}
-                onChange={(showsTransliteration) =>
-                    useReadingPreferencesStore.setState({ showsTransliteration })
-                }
-            />
+            <RowGroup>
+                <SwitchRow
+                    title={t('remembrance.options.transliteration')}
+                    value={preferences.showsTransliteration}
+                    onChange={(showsTransliteration) =>
+                        useReadingPreferencesStore.setState({ showsTransliteration })
+                    }
+                />
+            </RowGroup>
         </Sheet>
     );
 }

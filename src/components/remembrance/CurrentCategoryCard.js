@@ -22,7 +22,7 @@ export default memo(function CurrentCategoryCard({ category, completedCount, nex
     const itemCount = listItems(category).length;
     const title = t(`remembrance.categories.${category}`);
     return (
-        <Card isPadded={false} edgeTone={nextItemId ? 'blue' : 'green'}>
+        <Card isPadded={false} edgeTone={nextItemId ? 'blue' : 'green'} style={styles.card}>
             <ListRow
                 title={title}
                 subtitle={t(`remembrance.categoryHints.${category}`)}
@@ -53,5 +53,6 @@ export default memo(function CurrentCategoryCard({ category, completedCount, nex
 });
 
 const styles = StyleSheet.create({
+    card: { paddingTop: SPACING.xs },
     body: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
 });

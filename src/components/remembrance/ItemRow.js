@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/theme';
 import { formatList } from '../../utils/format';
+import { formatArabic } from '../../utils/remembrance/formatArabic';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Pill from '../common/Pill';
@@ -42,7 +43,7 @@ export default memo(function ItemRow({ item, count, isCompleted }) {
                 />
             </Row>
             <SacredText isQuran={Boolean(item.verses)} numberOfLines={1}>
-                {item.arabic}
+                {formatArabic(item)}
             </SacredText>
             <AppText variant="caption" numberOfLines={1}>
                 {item.translation}

@@ -1,7 +1,8 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TEXT_SCALES, useReadingPreferencesStore } from '../../context/readingPreferencesStore';
 import { SPACING, TYPOGRAPHY } from '../../theme/theme';
+import { formatArabic } from '../../utils/remembrance/formatArabic';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import SacredText from '../common/SacredText';
@@ -12,6 +13,7 @@ const ARABIC_SIZES = { shortPhrase: 40, passage: 26 };
 /** The item's text, in a card that shrinks and scrolls so that the counter stays on screen. */
 export default memo(function ItemText({ item }) {
     const { textSize, showsTransliteration } = useReadingPreferencesStore();
+    const scrollRef = useRef(null);
     const scale = TEXT_SCALES[textSize];
     const arabicSize =
         item.arabic.length <= SHORT_PHRASE_MAX_LENGTH ? ARABIC_SIZES.shortPhrase : ARABIC_SIZES.passage;
@@ -23,7 +25,8 @@ export default memo(function ItemText({ item }) {
     return (
         <Card isPadded={false} style={styles.card}>
             <ScrollView
-                testID="item-text"
+                ref={scrollRef}
+                onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
                 tabIndex={0}
                 persistentScrollbar
                 contentContainerStyle={styles.content}
@@ -32,7 +35,7 @@ export default memo(function ItemText({ item }) {
                     {item.title}
                 </AppText>
                 {item.basmala ? <SacredText {...arabicProps}>{item.basmala}</SacredText> : null}
-                <SacredText {...arabicProps}>{item.arabic}</SacredText>
+                <SacredText {...arabicProps}>{formatArabic(item)}</SacredText>
                 {showsTransliteration && (
                     <AppText tone="secondary" isCentered style={bodyStyle}>
                         {item.transliteration}

@@ -10,6 +10,7 @@ import ItemCounter from '../../components/remembrance/ItemCounter';
 import ItemText from '../../components/remembrance/ItemText';
 import StreakPill from '../../components/remembrance/StreakPill';
 import { showToast } from '../../context/feedbackStore';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useRemembranceCounts } from '../../hooks/useRemembranceCounts';
 import { findItem, listItems } from '../../utils/remembrance/catalogue';
 
@@ -17,6 +18,7 @@ export default function RemembranceCounterScreen({ navigation, route }) {
     const { t } = useTranslation();
     const counts = useRemembranceCounts();
     const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+    useKeepAwake();
     const item = findItem(route.params.itemId);
     if (!item) return <Screen title={t('remembrance.title')} result={{ data: null }} />;
 
@@ -70,7 +72,7 @@ export default function RemembranceCounterScreen({ navigation, route }) {
                 />
             }
         >
-            <ItemText key={`text/${item.id}`} item={item} />
+            <ItemText key={item.id} item={item} />
             <ItemCounter
                 itemId={item.id}
                 count={count}
