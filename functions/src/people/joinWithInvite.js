@@ -10,6 +10,7 @@ import { codeInputSchema, joinWithInviteSchema } from '../domain/people/schemas.
 import { toSearchKey } from '../domain/text.js';
 import { applyInvite } from './inviteEffects.js';
 import { lookUpInvite } from './lookUpInvite.js';
+import { runSerially } from './runSerially.js';
 import { savePeople } from './savePeople.js';
 
 function requireRedeemable(invite, membership, now) {
@@ -80,8 +81,12 @@ export const joinWithInvite = defineUserCallable(
     { schema: joinWithInviteSchema },
     async ({ input, user, now }) => {
         const { institutionId } = await lookUpInvite({ code: input.code, userId: user.userId, now });
-        return openStore(institutionId).runTransaction((transaction) =>
-            redeemInvite(transaction, { ...input, user, now }),
+        // A class that joins together writes the same invite and roster, and those transactions would abort
+        // one another. The queue only saves those retries: the transaction is what limits the uses.
+        return runSerially(institutionId, () =>
+            openStore(institutionId).runTransaction((transaction) =>
+                redeemInvite(transaction, { ...input, user, now }),
+            ),
         );
     },
 );

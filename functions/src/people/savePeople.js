@@ -56,6 +56,7 @@ function addDerivedStudentFields(student, classesById) {
         studentId: student.id,
         enrolments,
         classIds: listCurrentClassIds(student),
+        allHolderIds: listUnique([...(student.allHolderIds ?? []), student.holderId].filter(Boolean)),
         nameKey: toSearchKey(student.name),
         searchKeys: buildSearchKeys(student.name),
     };

@@ -1,8 +1,8 @@
 import { createPreconditionError } from '../core/errors.js';
 import { requireRecord } from '../core/guards.js';
-import { indexById } from '../domain/arrays.js';
+import { indexById, listUnique } from '../domain/arrays.js';
 import { areNamesSimilar } from '../domain/people/duplicates.js';
-import { membershipsByFormerStudent, studentsByMergeTarget } from '../domain/people/queries.js';
+import { studentsByMergeTarget } from '../domain/people/queries.js';
 import {
     ERASED_NAME,
     isEditableStudent,
@@ -42,7 +42,7 @@ export async function buildRestoredStudent(transaction, student, now) {
     return markStudentRestored(student, classIds, now);
 }
 
-/** A pupil's own login carries their name too. */
+/** A pupil's own login carries their name too, even after it was unlinked. */
 function eraseNameFromLogin(membership, names) {
     const isNamedAfterPupil = names.some((name) => areNamesSimilar(name, membership.displayName));
     if (membership.role !== 'student' || !isNamedAfterPupil) return membership;
@@ -89,10 +89,9 @@ export const eraseStudent = defineRemovalCall(studentInputSchema, async (transac
     // Duplicates come first, so that an unfinished merge moves its records before the student's are erased.
     const records = [...(await transaction.query(studentsByMergeTarget, input)), student];
     const names = records.map((record) => record.name);
-    const loginsById = indexById([
-        ...(await transaction.query(membershipsByFormerStudent, input)),
-        ...(await releaseHolders(transaction, student, now)),
-    ]);
+    const holderIds = listUnique(records.flatMap((record) => record.allHolderIds));
+    const holders = (await transaction.getMany('memberships', holderIds)).filter(Boolean);
+    const loginsById = indexById([...holders, ...(await releaseHolders(transaction, student, now))]);
     await revokePersonalInvites(transaction, [student.id]);
     await savePeople(transaction, {
         students: records.map((record) => markStudentErased(record, now)),

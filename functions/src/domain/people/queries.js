@@ -26,11 +26,6 @@ export const membershipsByRoles = defineQuery({
     limit: 200,
 });
 
-export const membershipsByFormerStudent = defineQuery({
-    collection: 'memberships',
-    where: [['formerStudentIds', 'array-contains', 'studentId']],
-});
-
 export const allClasses = defineQuery({ collection: 'classes' });
 
 export const classesByTeacher = defineQuery({
