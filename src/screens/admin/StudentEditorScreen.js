@@ -51,6 +51,7 @@ function StudentForm({ title, student, onSaved }) {
                     label={t('people.student.saveAndAdd')}
                     variant="plain"
                     isCompact
+                    requiresConnection
                     disabled={saving.isPending}
                     onPress={saveAndContinue}
                 />

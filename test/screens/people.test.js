@@ -1,0 +1,312 @@
+import { DAY_MS } from '@rehal/functions/domain/time';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useFeedbackStore } from '../../src/context/feedbackStore';
+import { deviceStorage } from '../../src/services/deviceStorage';
+import { createAppError } from '../../src/utils/describeError';
+import { buildHolder, buildStoredStudent } from './support/peopleRecords';
+import { BASE_RECORDS, CLASS_ID, INSTITUTION_ID, NOW, STUDENT_ID } from './support/records';
+import { advanceTime, answerDialog, flushUpdates, renderApp, setDeviceState } from './support/renderApp';
+
+const DEBOUNCE_TIMEOUT_MS = 1000;
+
+async function pressControl(role, name) {
+    fireEvent.press(screen.getByRole(role, { name }));
+    await flushUpdates();
+}
+
+async function fillField(label, text) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await advanceTime(DEBOUNCE_TIMEOUT_MS);
+    await flushUpdates();
+}
+
+async function readDeviceStorage() {
+    await advanceTime(DEBOUNCE_TIMEOUT_MS);
+    return JSON.stringify(await deviceStorage.multiGet(await deviceStorage.getAllKeys()));
+}
+
+async function setMemberships(backend, memberships) {
+    act(() => backend.setRecords('memberships', memberships));
+    await flushUpdates();
+}
+
+const resolveEmpty = () => ({});
+const rejectWith = (reason, values) => () => Promise.reject(createAppError('Refused', reason, values));
+
+function expectCall(backend, name, input) {
+    expect(backend.call).toHaveBeenLastCalledWith(name, expect.objectContaining(input), expect.anything());
+}
+
+describe('People', () => {
+    const students = [
+        ...Array.from({ length: 60 }, (_, index) =>
+            buildStoredStudent(`pupil-${index}`, `Muhammad ${index}`),
+        ),
+        buildStoredStudent('last', 'Muhammad Yılmaz'),
+    ];
+
+    test('counts the students beyond its first page', async () => {
+        await renderApp({ userId: 'admin', path: 'people', records: { students } });
+        expect(screen.getByText('61')).toBeOnTheScreen();
+    });
+
+    test('finds a full name behind pages of the same first name', async () => {
+        await renderApp({ userId: 'admin', path: 'people', records: { students } });
+        await fillField('Search students', 'muhammad yil');
+        expect(screen.getAllByText(/^Muhammad/).map(({ props }) => props.children)).toEqual([
+            'Muhammad Yılmaz',
+        ]);
+    });
+
+    test('filters to the students without a login', async () => {
+        await renderApp({ userId: 'admin', path: 'people' });
+        await pressControl('button', 'Filter');
+        await pressControl('radio', 'Without a login');
+        expect(screen.getByText('Bilal Osman')).toBeOnTheScreen();
+        expect(screen.queryByText('Maryam Khan')).toBeNull();
+    });
+});
+
+describe('the student editor', () => {
+    const renderEditor = (saveStudent) =>
+        renderApp({ userId: 'admin', path: `edit-student?classId=${CLASS_ID}`, calls: { saveStudent } });
+
+    test('keeps the class for the next student', async () => {
+        const { backend } = await renderEditor(resolveEmpty);
+        for (const name of ['Hana Ali', 'Zayd Malik']) {
+            expect(screen.getByLabelText('Full name')).toHaveDisplayValue('');
+            await fillField('Full name', name);
+            await pressControl('button', 'Save and add another');
+        }
+        expectCall(backend, 'saveStudent', { name: 'Zayd Malik', classIds: [CLASS_ID] });
+    });
+
+    test('points out a namesake in the class', async () => {
+        await renderEditor();
+        await fillField('Full name', 'bilal osman');
+        expect(screen.getByText(/Hifz 2 already has a pupil with this name/)).toBeOnTheScreen();
+    });
+
+    test('explains a refusal and keeps the typed name', async () => {
+        await renderEditor(rejectWith('people.limits.classStudents', { maximum: 300 }));
+        await fillField('Full name', 'Hana Ali');
+        await pressControl('button', 'Save student');
+        expect(screen.getByText(/at most 300 pupils/)).toBeOnTheScreen();
+        expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Hana Ali');
+    });
+
+    test('cannot save offline', async () => {
+        await renderEditor();
+        await setDeviceState({ isOnline: false });
+        screen.getAllByRole('button', { name: /^Save/ }).forEach((button) => expect(button).toBeDisabled());
+    });
+});
+
+describe('a person’s page', () => {
+    test('erases nothing if the question is declined', async () => {
+        const { backend } = await renderApp({ userId: 'admin', path: 'people/students/bilal' });
+        await pressControl('button', /Erase personal data/);
+        await answerDialog(false);
+        expect(backend.call).not.toHaveBeenCalled();
+    });
+
+    test('lets a family login be removed without its student', async () => {
+        const { backend } = await renderApp({
+            userId: 'admin',
+            path: 'people/members/student',
+            calls: { removeMember: resolveEmpty },
+        });
+        await pressControl('button', /Remove this login/);
+        await pressControl('checkbox', 'Maryam Khan');
+        await pressControl('button', 'Remove');
+        expectCall(backend, 'removeMember', { userId: 'student', studentIds: [] });
+    });
+
+    test('warns that demoting an administrator revokes the codes', async () => {
+        await renderApp({ userId: 'admin', path: 'people/members/admin' });
+        await pressControl('radio', 'Teacher');
+        expect(useFeedbackStore.getState().dialog.message).toMatch(/Every unused code/);
+    });
+});
+
+describe('invites', () => {
+    const buildInvite = (id, expiresAt) => ({
+        id,
+        expiresAt,
+        institutionId: INSTITUTION_ID,
+        status: 'open',
+        role: 'student',
+        classId: CLASS_ID,
+        studentId: null,
+        usesLeft: 5,
+    });
+    const records = { '/invites': [buildInvite('ACDEFGHJ', NOW + DAY_MS), buildInvite('KMNPQRTW', NOW - 1)] };
+
+    test('for staff default to one use', async () => {
+        await renderApp({ userId: 'admin', path: 'new-invite' });
+        await pressControl('radio', 'Teacher');
+        expect(screen.getByLabelText('Number of uses')).toHaveDisplayValue('1');
+    });
+
+    test('that expired earlier today are not listed', async () => {
+        await renderApp({ userId: 'admin', path: 'invites', records });
+        expect(screen.getAllByText(/Expires/).map(({ props }) => props.children)).toEqual([
+            'ACDE-FGHJ · Expires 8 Jan',
+        ]);
+    });
+
+    test('are shared with the institution’s name', async () => {
+        const { files } = await renderApp({ userId: 'admin', path: 'invites', records });
+        await pressControl('button', /Student · Hifz 2/);
+        await pressControl('button', 'Share');
+        expect(files.shareText).toHaveBeenCalledWith(
+            'Join Al-Noor Madrasah on Rehal with the code ACDE-FGHJ',
+        );
+    });
+});
+
+describe('joining', () => {
+    const calls = {
+        previewInvite: () => ({ role: 'teacher', institutionName: 'Al-Noor Madrasah' }),
+        joinWithInvite: () => ({ institutionId: INSTITUTION_ID, role: 'teacher' }),
+    };
+
+    test('explains an expired code before it asks for a name', async () => {
+        await renderApp({
+            userId: 'newcomer',
+            calls: { previewInvite: rejectWith('people.errors.inviteExpired') },
+        });
+        await fillField('Invite code', 'acde fghj');
+        expect(screen.getByText('That code has expired. Ask for a new one.')).toBeOnTheScreen();
+    });
+
+    test('writes the user document', async () => {
+        const { backend } = await renderApp({ userId: 'newcomer', calls });
+        await fillField('Invite code', 'ACDE-FGHJ');
+        await fillField('Full name', 'Huda Saleh');
+        await pressControl('button', 'Join');
+        const data = {
+            email: 'newcomer@example.com',
+            displayName: 'Huda Saleh',
+            createdAt: backend.serverTime,
+        };
+        expect(backend.commit).toHaveBeenCalledWith(null, [
+            { operation: 'set', collection: '/users', id: 'newcomer', data },
+        ]);
+    });
+
+    test('prefills the name from the user document', async () => {
+        const records = { '/users': [{ id: 'newcomer', displayName: 'Huda Saleh' }] };
+        await renderApp({ userId: 'newcomer', records, calls });
+        await fillField('Invite code', 'ACDE-FGHJ');
+        expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Huda Saleh');
+    });
+});
+
+describe('a login with several viewers', () => {
+    test('switches from its teacher’s tabs to its child’s', async () => {
+        await renderApp({
+            userId: 'teacher',
+            path: 'profile',
+            records: { memberships: [buildHolder('teacher', ['bilal'])] },
+        });
+        await pressControl('radio', /Bilal Osman/);
+        expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+        expect(screen.queryByRole('tab', { name: 'Classes' })).toBeNull();
+    });
+
+    test('is told of an unlinked child, whose record leaves the device', async () => {
+        const memberships = [buildHolder('student', ['bilal', STUDENT_ID])];
+        const { backend } = await renderApp({ userId: 'student', records: { memberships } });
+        expect(await readDeviceStorage()).toContain('07700 900123');
+
+        await setMemberships(backend, [buildHolder('student', [STUDENT_ID])]);
+
+        expect(screen.getByText(/A student is no longer linked to your login/)).toBeOnTheScreen();
+        expect(await readDeviceStorage()).not.toMatch(/Bilal Osman|07700 900123/);
+    });
+
+    test('is told of its removal from one of two institutions', async () => {
+        const membership = buildHolder('teacher', []);
+        const otherMembership = { ...membership, institutionId: 'other-school', classIds: [], pupilIds: [] };
+        const [institution] = BASE_RECORDS['/institutions'];
+        const records = {
+            memberships: [membership, otherMembership],
+            '/institutions': [institution, { ...institution, id: 'other-school', name: 'Darul Ilm' }],
+        };
+        const { backend } = await renderApp({ userId: 'teacher', path: 'profile', records });
+
+        await setMemberships(backend, [
+            { ...membership, status: 'removed', institutionName: institution.name },
+            otherMembership,
+        ]);
+
+        expect(screen.getByText('You no longer have access to Al-Noor Madrasah')).toBeOnTheScreen();
+        await pressControl('button', 'Continue');
+        expect(screen.getByText('Teacher · Darul Ilm')).toBeOnTheScreen();
+    });
+});
+
+describe('a teacher’s saved roster', () => {
+    async function changeAccessLists(lists) {
+        const { backend } = await renderApp({ userId: 'teacher', path: 'classes' });
+        expect(await readDeviceStorage()).toContain('Yusuf Ali');
+        await setMemberships(backend, [{ ...buildHolder('teacher', []), ...lists }]);
+    }
+
+    test('is wiped when they lose the class', async () => {
+        await changeAccessLists({ classIds: [], pupilIds: [] });
+        expect(await readDeviceStorage()).not.toContain('Yusuf Ali');
+    });
+
+    test('stays when they lose one pupil', async () => {
+        await changeAccessLists({ pupilIds: [STUDENT_ID, 'yusuf'] });
+        expect(await readDeviceStorage()).toContain('Yusuf Ali');
+    });
+});
+
+describe('Delete my account', () => {
+    async function deleteAccountAs(userId, deleteAccount) {
+        const services = await renderApp({ userId, path: 'profile', calls: { deleteAccount } });
+        await pressControl('button', 'Delete my account');
+        await answerDialog(true);
+        return services;
+    }
+
+    test('works without a membership, and signs out', async () => {
+        const { auth, backend } = await deleteAccountAs('newcomer', resolveEmpty);
+        expectCall(backend, 'deleteAccount', {});
+        expect(auth.signOut).toHaveBeenCalled();
+    });
+
+    test('tells the last administrator what to do first', async () => {
+        const { auth } = await deleteAccountAs(
+            'admin',
+            rejectWith('people.errors.lastAdminOf', { institution: 'Al-Noor' }),
+        );
+        expect(screen.getByText(/You are the only administrator of Al-Noor/)).toBeOnTheScreen();
+        expect(auth.signOut).not.toHaveBeenCalled();
+    });
+});
+
+test('Recount totals resumes at the class that failed', async () => {
+    const [firstClass] = BASE_RECORDS.classes;
+    const classes = [firstClass, { ...firstClass, id: 'class-b', name: 'Qaida 1' }];
+    const rebuildTotals = jest
+        .fn(resolveEmpty)
+        .mockImplementationOnce(resolveEmpty)
+        .mockImplementationOnce(rejectWith('errors.network'));
+    await renderApp({
+        userId: 'admin',
+        path: 'institution-settings',
+        records: { classes },
+        calls: { rebuildTotals },
+    });
+    await pressControl('button', 'Recount totals');
+    await pressControl('button', 'Recount totals');
+    expect(rebuildTotals.mock.calls.map(([input]) => input.classId)).toEqual([
+        CLASS_ID,
+        'class-b',
+        'class-b',
+    ]);
+});
