@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useViewer } from '../context/ViewerContext';
@@ -5,23 +6,34 @@ import { createOutputFile } from '../services/outputFile';
 import { toFileName } from '../utils/csv';
 import { useAction } from './useAction';
 import { useToday } from './useClock';
-import { createReader } from './useFetchedData';
+
+const CALL_RETRY_COUNT = 3;
 
 /** The full export as a useAction action, with its `progress`. Unmounting cancels it. */
 export function useRecordsExport() {
     const { backend } = useServices();
     const { institution } = useViewer();
+    const queryClient = useQueryClient();
     const today = useToday();
     const [progress, setProgress] = useState(null);
     const controllerRef = useRef(null);
     useEffect(() => () => controllerRef.current?.abort(), []);
 
+    // A large export makes hundreds of calls, so a failed one is retried with react-query's backoff.
+    const callServer = (name, input) =>
+        queryClient.fetchQuery({
+            queryKey: [institution.id, name, input],
+            queryFn: () => backend.call(name, { institutionId: institution.id, ...input }),
+            retry: CALL_RETRY_COUNT,
+            networkMode: 'always',
+            gcTime: 0,
+        });
+
     async function writeArchive(file, signal) {
         // Loaded on demand, which keeps the ZIP library out of start-up.
         const { exportRecords } = await import('../utils/reports/recordsExport');
-        const reader = createReader(backend, institution.id);
         await exportRecords({
-            reader,
+            callServer,
             institution,
             writeBytes: file.writeBytes,
             onProgress: setProgress,

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@rehal/functions/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CLOSED_SESSION, OPEN_SESSION, SCANNED_RECORD } from './support/attendanceRecords';
+import { pressButton } from './support/interactions';
 import { BASE_RECORDS, NOW, TODAY } from './support/records';
 import { advanceTime, flushUpdates, renderApp } from './support/renderApp';
 import { DECEMBER, OTHER_CLASS, REPORT_RECORDS } from './support/reportRecords';
@@ -14,11 +15,6 @@ function renderDashboard(records, calls) {
         records: { ...REPORT_RECORDS, sessions: [CLOSED_SESSION], ...records },
         calls,
     });
-}
-
-async function pressButton(name) {
-    fireEvent.press(screen.getAllByRole('button', { name })[0]);
-    await flushUpdates();
 }
 
 test('shows today’s attendance and how many registers are in', async () => {
@@ -60,9 +56,10 @@ test('saves a new threshold', async () => {
     expect(setAttentionThreshold).toHaveBeenCalledWith(expect.objectContaining({ attentionPercent: 80 }));
 });
 
-test('the call button dials the guardian', async () => {
+test('an absentee’s call button dials the guardian', async () => {
     const { links } = await renderDashboard();
-    await pressButton('Call the guardian of Bilal Osman');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Call the guardian of Bilal Osman' }).at(-1));
+    await flushUpdates();
     expect(links.openUrl).toHaveBeenCalledWith('tel:07700900123');
 });
 

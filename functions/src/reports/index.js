@@ -1,1 +1,2 @@
+export { countExportRecords, readExportPage } from './exportCalls.js';
 export { setAttentionThreshold } from './setAttentionThreshold.js';

@@ -8,7 +8,7 @@ export default function SplitColumns({ first, second }) {
     return (
         <Column gap={isWide ? 'xl' : 'md'} style={isWide && styles.wide}>
             <Column isFlexible={isWide}>{first}</Column>
-            <Column isFlexible={isWide}>{second}</Column>
+            {second ? <Column isFlexible={isWide}>{second}</Column> : null}
         </Column>
     );
 }

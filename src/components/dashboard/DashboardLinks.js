@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useViewer } from '../../context/ViewerContext';
 import { useToday } from '../../hooks/useClock';
-import { formatDay } from '../../utils/format';
+import { formatShortDate } from '../../utils/reports/formatRange';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Column from '../common/Column';
@@ -24,7 +24,7 @@ export default function DashboardLinks() {
     const hasTwoColumns = useWindowDimensions().fontScale <= TWO_COLUMN_MAX_FONT_SCALE;
     const timetableHint =
         timetableLastDay >= today
-            ? t('dashboard.links.timetableUntil', { day: formatDay(timetableLastDay, 'short') })
+            ? t('dashboard.links.timetableUntil', { day: formatShortDate(timetableLastDay) })
             : t('dashboard.links.timetableHint');
     const links = [
         {

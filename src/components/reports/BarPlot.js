@@ -11,6 +11,7 @@ const RATE_AXIS_MAXIMUM = 100;
 const Y_AXIS_WIDTH = 40;
 const LABEL_LINE_HEIGHT = 16;
 const ZERO_BAR_HEIGHT = 3;
+const GAP_ITEM = { value: 0, frontColor: 'transparent' };
 
 function PlotLabel({ text, width, lineCount = 1 }) {
     const styles = useStyles(createStyles);
@@ -37,7 +38,7 @@ export default function BarPlot({ bars, isRate, grouping, width, height }) {
                 <PlotLabel text={label} width={layout.labelWidth} lineCount={layout.labelLineCount} />
             ),
         };
-        if (value === null) return { value: 0, frontColor: 'transparent', ...axisLabel };
+        if (value === null) return { ...GAP_ITEM, ...axisLabel };
 
         const valueLabel = layout.showsValues && {
             topLabelComponent: () => (
@@ -50,15 +51,19 @@ export default function BarPlot({ bars, isRate, grouping, width, height }) {
         return { value: axisValue, frontColor: tones[tone].fill, ...axisLabel, ...valueLabel };
     }
 
+    // The library applies `initialSpacing` once on a phone and twice in a browser.
+    const leadingSpacer = { ...GAP_ITEM, barWidth: layout.spacing / 2, spacing: 0 };
     return (
         <BarChart
-            data={bars.map(toChartItem)}
+            data={[leadingSpacer, ...bars.map(toChartItem)]}
             width={plotWidth}
             height={height}
             barWidth={layout.barWidth}
             spacing={layout.spacing}
-            initialSpacing={layout.spacing / 2}
-            endSpacing={0}
+            initialSpacing={0}
+            endSpacing={layout.spacing / 2}
+            rulesLength={plotWidth}
+            xAxisLength={plotWidth}
             barBorderTopLeftRadius={4}
             barBorderTopRightRadius={4}
             maxValue={axisMaximum}
@@ -85,7 +90,7 @@ export default function BarPlot({ bars, isRate, grouping, width, height }) {
 
 const createStyles = ({ colors }) =>
     StyleSheet.create({
-        labelBox: { alignSelf: 'center' },
+        labelBox: { alignSelf: 'center', paddingHorizontal: 3 },
         label: {
             fontFamily: FONTS.regular,
             fontSize: 12,

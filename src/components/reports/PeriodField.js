@@ -4,7 +4,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { formatRange } from '../../utils/reports/reportRows';
+import { formatRange } from '../../utils/reports/formatRange';
 import Button from '../common/Button';
 import ChipField from '../common/ChipField';
 import DateTimeField from '../common/DateTimeField';
@@ -61,7 +61,7 @@ export default function PeriodField({ period, range, setPeriod }) {
             <FieldButton
                 label={t('reports.period')}
                 isLabelHidden
-                text={period.preset ? t(`reports.presets.${period.preset}`) : formatRange(range, 'short')}
+                text={period.preset ? t(`reports.presets.${period.preset}`) : formatRange(range)}
                 icon={Calendar}
                 onPress={() => setIsOpen(true)}
             />

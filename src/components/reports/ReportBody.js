@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getAttentionPercent } from '@rehal/functions/domain/reports/attention';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../context/ViewerContext';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -45,9 +46,12 @@ export default function ReportBody({ report, view, period, onSelectClass }) {
     const navigation = useNavigation();
     const attentionPercent = getAttentionPercent(useViewer().institution);
     const isWide = useIsWide();
-    const { metric, grouping } = view;
+    const { metric, grouping, sort } = view;
     const isEmpty = !hasRecords(metric, report.totals);
-    const rows = isEmpty ? [] : listReportRows(report, view);
+    const rows = useMemo(
+        () => (isEmpty ? [] : listReportRows(report, { metric, grouping, sort })),
+        [isEmpty, report, metric, grouping, sort],
+    );
     const search = useSearch(isTimeGrouping(grouping) ? [] : rows);
     const tableRows = isTimeGrouping(grouping) ? rows : search.matches;
     const columns = metric.columns.filter((column) => isWide || !column.isWideOnly);
@@ -59,7 +63,7 @@ export default function ReportBody({ report, view, period, onSelectClass }) {
         if (grouping === 'student') return () => navigation.navigate('Student', { studentId: id, ...period });
         if (grouping === 'class') return () => onSelectClass(id);
         const sessions = report.sessions.filter((session) => session.day === id);
-        if (sessions.length !== 1) return undefined;
+        if (metric !== METRICS.attendance || sessions.length !== 1) return undefined;
         return () =>
             navigation.navigate('SessionReport', { classId: sessions[0].classId, sessionId: sessions[0].id });
     }

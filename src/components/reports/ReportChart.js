@@ -1,6 +1,6 @@
 import { getAttentionPercent } from '@rehal/functions/domain/reports/attention';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useViewer } from '../../context/ViewerContext';
@@ -27,7 +27,7 @@ function useBarPlotModule() {
 }
 
 /** `rows` are the table's, which is also the chart's text alternative. */
-export default function ReportChart({ rows, range, metric, grouping }) {
+function ReportChart({ rows, range, metric, grouping }) {
     const { t } = useTranslation();
     const attentionPercent = getAttentionPercent(useViewer().institution);
     const height = useIsWide() ? PLOT_HEIGHTS.wide : PLOT_HEIGHTS.narrow;
@@ -77,3 +77,6 @@ export default function ReportChart({ rows, range, metric, grouping }) {
         </Column>
     );
 }
+
+// A year has 365 bars, which must not be redrawn when a menu opens or a search changes.
+export default memo(ReportChart);

@@ -1,5 +1,3 @@
-import { getAttendanceRate } from '@rehal/functions/domain/attendance/statuses';
-import { getCompletionRate } from '@rehal/functions/domain/reports/report';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,9 +17,10 @@ import { combineResults } from '../../hooks/useLiveData';
 import { usePeriod } from '../../hooks/usePeriod';
 import { usePupil, useStudentReports } from '../../hooks/useStudentReports';
 import i18n from '../../i18n/i18n';
-import { formatPercent } from '../../utils/format';
+import { joinDetails } from '../../utils/format';
+import { describeAttendanceTotals } from '../../utils/reports/describeTotals';
+import { formatRange } from '../../utils/reports/formatRange';
 import { renderParentReports } from '../../utils/reports/parentReport';
-import { formatRange } from '../../utils/reports/reportRows';
 import { listPupils } from '../../utils/roster';
 
 /** The options of "Reports for", each with the `students` and `classes` that its pages cover. */
@@ -42,11 +41,15 @@ function listScopes({ student, allClasses }) {
 
 function PageRow({ report: { name, totals } }) {
     const { t } = useTranslation();
-    const subtitle = t('reports.parents.pageSummary', {
-        attendance: formatPercent(getAttendanceRate(totals)),
-        tasks: formatPercent(getCompletionRate(totals)),
-        count: totals.versesVerified,
-    });
+    const subtitle = joinDetails(
+        describeAttendanceTotals(totals),
+        totals.tasksAssigned > 0 &&
+            t('reports.parents.taskCount', {
+                tasksApproved: totals.tasksApproved,
+                count: totals.tasksAssigned,
+            }),
+        totals.versesVerified > 0 && t('reports.parents.verseCount', { count: totals.versesVerified }),
+    );
     return <ListRow title={name} subtitle={subtitle} leading={<Avatar name={name} />} />;
 }
 

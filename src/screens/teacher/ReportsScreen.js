@@ -13,7 +13,8 @@ import { combineResults } from '../../hooks/useLiveData';
 import { usePeriod } from '../../hooks/usePeriod';
 import { useReport } from '../../hooks/useReport';
 import { useReportView } from '../../hooks/useReportView';
-import { formatRange, listGroupings } from '../../utils/reports/reportRows';
+import { formatRange } from '../../utils/reports/formatRange';
+import { listGroupings } from '../../utils/reports/reportRows';
 
 /** Null means every class. The selected class may have been taken from a teacher since it was chosen. */
 function resolveClassId(classes = [], selectedClassId) {

@@ -8,10 +8,12 @@ import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import SectionHeader from '../../components/common/SectionHeader';
 import SplitColumns from '../../components/common/SplitColumns';
+import StudentMemorisationSummary from '../../components/memorisation/StudentMemorisationSummary';
 import GuardianCard from '../../components/reports/GuardianCard';
 import PeriodField from '../../components/reports/PeriodField';
 import StudentCalendar from '../../components/reports/StudentCalendar';
 import StudentFigures from '../../components/reports/StudentFigures';
+import StudentTaskSummary from '../../components/tasks/StudentTaskSummary';
 import { useViewer } from '../../context/ViewerContext';
 import { usePeriod } from '../../hooks/usePeriod';
 import { usePupil, useStudentReports } from '../../hooks/useStudentReports';
@@ -23,6 +25,18 @@ function StudentStatus({ record }) {
     if (!record) return <Notice tone="grey" message={t('reports.student.leftYourClasses')} />;
     if (record.status !== 'active') return <Notice tone="grey" message={t('reports.student.removed')} />;
     return <GuardianCard student={record} />;
+}
+
+function StudentWork({ studentId }) {
+    const { t } = useTranslation();
+    return (
+        <>
+            <SectionHeader title={t('reports.student.allTasks')} />
+            <StudentTaskSummary studentId={studentId} />
+            <SectionHeader title={t('reports.metrics.memorisation')} />
+            <StudentMemorisationSummary studentId={studentId} />
+        </>
+    );
 }
 
 export default function StudentScreen({ route, navigation }) {
@@ -64,10 +78,6 @@ export default function StudentScreen({ route, navigation }) {
             <DataBoundary result={reportsResult}>
                 {([report]) => <StudentFigures report={report} />}
             </DataBoundary>
-        </>
-    );
-    const renderDetails = () => (
-        <>
             <SectionHeader title={t('reports.student.calendar')} />
             <StudentCalendar student={student} />
         </>
@@ -81,7 +91,12 @@ export default function StudentScreen({ route, navigation }) {
             result={result}
             isWide
         >
-            {() => <SplitColumns first={renderOverview()} second={renderDetails()} />}
+            {() => (
+                <SplitColumns
+                    first={renderOverview()}
+                    second={student.record && <StudentWork studentId={studentId} />}
+                />
+            )}
         </Screen>
     );
 }

@@ -12,7 +12,7 @@ const MAX_BAR_WIDTH = 40;
 const BAR_SLOT_FRACTION = 0.7;
 const MIN_TIME_SLOT_WIDTH = 7;
 const DATE_LABEL_WIDTH = 52;
-const NAME_LABEL_WIDTH = 70;
+const NAME_LABEL_WIDTH = 72;
 const VALUE_LABEL_WIDTH = 36;
 
 function getBarLabel(row, grouping) {

@@ -5,11 +5,12 @@ import i18n from '../../i18n/i18n';
 import { formatList, formatMonth, formatPercent, joinDetails } from '../format';
 import { html, renderPrintDocument } from '../html';
 import { describeAttendanceTotals, describeTaskTotals } from './describeTotals';
-import { formatRange } from './reportRows';
+import { formatRange } from './formatRange';
 
 const DATES = Array.from({ length: 31 }, (_, index) => index + 1);
 
 const STYLESHEET = `
+    body { background: #FFFFFF; }
     article { break-inside: avoid; }
     article + article { break-before: page; page-break-before: always; }
     header { padding-bottom: 3mm; border-bottom: 0.6mm solid #245FBF; }

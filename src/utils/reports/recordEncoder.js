@@ -2,18 +2,15 @@ import { TZDate } from '@date-fns/tz';
 import { listUnique } from '@rehal/functions/domain/arrays';
 import { buildCsvFile } from '../csv';
 
-const NAME_FIELDS = { classId: 'className', studentId: 'studentName' };
 const OTHER_FIELDS_COLUMN = 'otherFields';
 const LEADING_COLUMNS = ['day', 'name', 'title', 'studentName', 'className', 'status'];
 const LINE_END = '\r\n';
 
-function toExportedFields(record, { timezone, namesByIdField, omittedFields = [] }) {
+function toExportedFields(record, { timezone, namesByCollection }) {
     const fields = {};
-    for (const [idField, nameField] of Object.entries(NAME_FIELDS)) {
-        if (idField in record) fields[nameField] = namesByIdField[idField].get(record[idField]) ?? null;
-    }
+    if ('classId' in record) fields.className = namesByCollection.classes.get(record.classId);
+    if ('studentId' in record) fields.studentName = namesByCollection.students.get(record.studentId);
     for (const [field, value] of Object.entries(record)) {
-        if (omittedFields.includes(field)) continue;
         const isTimestamp = field.endsWith('At') && typeof value === 'number';
         fields[field] = isTimestamp ? new TZDate(value, timezone).toISOString() : value;
     }

@@ -1,32 +1,7 @@
 // The full export: a ZIP archive with one CSV file for each collection, streamed a page at a time.
-import * as queries from '@rehal/functions/domain/reports/queries';
+import { EXPORTED_COLLECTIONS } from '@rehal/functions/domain/reports/exportedCollections';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import { createRecordEncoder } from './recordEncoder';
-
-const DEFAULT_PAGE_SIZE = 500;
-
-/** Classes and students come first, because later files show their names beside their ids. */
-export const EXPORTED_COLLECTIONS = [
-    { definition: queries.classPages, idField: 'classId' },
-    { definition: queries.studentPages, idField: 'studentId' },
-    { definition: queries.membershipPages },
-    // Anyone who read the file could join with an unexpired code.
-    { definition: queries.invitePages, omittedFields: ['id', 'code'] },
-    { definition: queries.sessionPages },
-    { definition: queries.attendancePages },
-    { definition: queries.markPages },
-    { definition: queries.taskPages },
-    { definition: queries.assignmentPages },
-    { definition: queries.pathPages },
-    { definition: queries.pathEnrolmentPages },
-    { definition: queries.verseProgressPages },
-    { definition: queries.pointsEventPages },
-    // These two maps are sums of the other files, and also hold remembrance counts.
-    { definition: queries.progressPages, omittedFields: ['totals', 'days'] },
-    { definition: queries.badgePages },
-    { definition: queries.announcementPages },
-    { definition: queries.prayerTimePages },
-];
 
 function createArchive(writeBytes) {
     const zip = new Zip((error, bytes) => {
@@ -46,35 +21,24 @@ function createArchive(writeBytes) {
     };
 }
 
-async function readPages({ reader, definition, parameters, signal }, handlePage) {
-    let startAfter;
+async function readPages({ callServer, collection, signal }, handlePage) {
+    let cursor = null;
     while (!signal.aborted) {
-        const records = await reader.query(definition, { ...parameters, startAfter });
+        const { records, nextCursor } = await callServer('readExportPage', { collection, cursor });
         if (records.length > 0) handlePage(records);
-        if (records.length < parameters.limit) return;
-        startAfter = [records.at(-1).id];
+        if (nextCursor === null) return;
+        cursor = nextCursor;
     }
 }
 
 /**
  * Passes the archive to `writeBytes` in chunks, and calls `onProgress` with { exportedCount, totalCount }.
- * If `signal` is aborted it stops reading, and the caller must discard the bytes.
+ * `callServer` takes a callable's name and input. If `signal` is aborted, the caller must discard the bytes.
  */
-export async function exportRecords({
-    reader,
-    institution,
-    writeBytes,
-    onProgress,
-    signal,
-    pageSize = DEFAULT_PAGE_SIZE,
-}) {
-    const filters = { institutionId: institution.id };
-    const counts = await Promise.all(
-        EXPORTED_COLLECTIONS.map(({ definition }) => reader.count(definition, filters)),
-    );
-    const initialCount = counts.reduce((sum, count) => sum + count, 0);
-    const namesByIdField = { classId: new Map(), studentId: new Map() };
-    const encoderOptions = { timezone: institution.timezone, namesByIdField };
+export async function exportRecords({ callServer, institution, writeBytes, onProgress, signal }) {
+    const { recordCount } = await callServer('countExportRecords', {});
+    const namesByCollection = { classes: new Map(), students: new Map() };
+    const encoderOptions = { timezone: institution.timezone, namesByCollection };
     const archive = createArchive(writeBytes);
     let exportedCount = 0;
 
@@ -82,18 +46,15 @@ export async function exportRecords({
     institutionFile.writeText(createRecordEncoder(encoderOptions)([institution]));
     institutionFile.close();
 
-    for (const { definition, idField, omittedFields } of EXPORTED_COLLECTIONS) {
-        const file = archive.addFile(`${definition.collection.replace('/', '')}.csv`);
-        const encodeRecords = createRecordEncoder({ ...encoderOptions, omittedFields });
-        await readPages(
-            { reader, definition, parameters: { ...filters, limit: pageSize }, signal },
-            (records) => {
-                if (idField) records.forEach(({ id, name }) => namesByIdField[idField].set(id, name));
-                file.writeText(encodeRecords(records));
-                exportedCount += records.length;
-                onProgress({ exportedCount, totalCount: Math.max(initialCount, exportedCount) });
-            },
-        );
+    for (const collection of Object.keys(EXPORTED_COLLECTIONS)) {
+        const file = archive.addFile(`${collection}.csv`);
+        const encodeRecords = createRecordEncoder(encoderOptions);
+        await readPages({ callServer, collection, signal }, (records) => {
+            records.forEach(({ id, name }) => namesByCollection[collection]?.set(id, name));
+            file.writeText(encodeRecords(records));
+            exportedCount += records.length;
+            onProgress({ exportedCount, totalCount: Math.max(recordCount, exportedCount) });
+        });
         file.close();
     }
     archive.close();

@@ -54,7 +54,3 @@ export function getRowSubtitle(row, grouping, report) {
         row.hasLeft && i18n.t('reports.left'),
     );
 }
-
-export function formatRange({ fromDay, toDay }, style = 'withYear') {
-    return i18n.t('reports.range', { from: formatDay(fromDay, style), to: formatDay(toDay, style) });
-}

@@ -22,7 +22,7 @@ function buildReportInput(name) {
     };
 }
 
-const createEncoder = () => createRecordEncoder({ timezone: TIMEZONE, namesByIdField: {} });
+const createEncoder = () => createRecordEncoder({ timezone: TIMEZONE, namesByCollection: {} });
 
 const CSV_BUILDERS = {
     table(name) {
