@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../theme/theme';
 import { useStyles } from '../../theme/useTheme';
+import { formatList } from '../../utils/format';
 import AppText from '../common/AppText';
 
 /** A picture of a spreadsheet. `text` has a line for each row, and a bar between cells. */
@@ -13,7 +14,7 @@ export default function ExampleTable({ text }) {
         <View
             accessible
             role="img"
-            aria-label={t('imports.source.example', { headings: headings.join(', ') })}
+            aria-label={t('imports.source.example', { headings: formatList(headings) })}
             style={styles.table}
         >
             {headings.map((heading, columnIndex) => (

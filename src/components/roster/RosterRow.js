@@ -6,6 +6,7 @@ import Avatar from '../common/Avatar';
 import CheckMark from '../common/CheckMark';
 import ListRow from '../common/ListRow';
 
+const NO_BREAK_SPACE = '\u00A0';
 const TONES_BY_STATUS = { duplicate: 'amber', new: 'green', existing: 'grey' };
 
 function describeMatch({ student, otherLine, sameChildKey }, t) {
@@ -22,7 +23,11 @@ function describeMatch({ student, otherLine, sameChildKey }, t) {
 
 export default function RosterRow({ row, onToggle }) {
     const { t } = useTranslation();
-    const details = joinDetails(row.className || t('roster.noClass'), row.guardianName, row.guardianPhone);
+    const details = joinDetails(
+        row.className || t('roster.noClass'),
+        row.guardianName,
+        row.guardianPhone.replaceAll(' ', NO_BREAK_SPACE),
+    );
     return (
         <ListRow
             role="checkbox"

@@ -1,15 +1,15 @@
+import { compareByName } from '@rehal/functions/domain/text';
 import { useTranslation } from 'react-i18next';
+import { formatList } from '../../utils/format';
+import AppText from '../common/AppText';
 import Card from '../common/Card';
-import Pill from '../common/Pill';
-import Row from '../common/Row';
+import Notice from '../common/Notice';
 import SectionHeader from '../common/SectionHeader';
 import StatStrip from '../common/StatStrip';
 import ColumnFields from '../imports/ColumnFields';
 import MessageList from '../imports/MessageList';
 import QuestionCard from '../imports/QuestionCard';
 import SheetField from '../imports/SheetField';
-import Notice from '../common/Notice';
-import { compareByName } from '@rehal/functions/domain/text';
 
 const FIELD_NAMES = ['name', 'lastName', 'className', 'guardianPhone', 'guardianName', 'guardianLastName'];
 
@@ -17,6 +17,7 @@ export default function RosterSummary({ importer, plan }) {
     const { t } = useTranslation();
     const { problems, warnings } = importer.reading;
     const countRows = (status) => plan.rows.filter((row) => row.status === status).length;
+    const describeClass = ({ name, addedCount }) => t('roster.classSize', { name, size: addedCount });
     return (
         <>
             <QuestionCard importer={importer} />
@@ -41,15 +42,9 @@ export default function RosterSummary({ importer, plan }) {
                 <>
                     <SectionHeader title={t('roster.newClasses')} count={plan.newClasses.length} />
                     <Card>
-                        <Row gap="sm" isWrapping>
-                            {[...plan.newClasses].sort(compareByName).map(({ key, name, addedCount }) => (
-                                <Pill
-                                    key={key}
-                                    tone="blue"
-                                    label={t('roster.classSize', { name, size: addedCount })}
-                                />
-                            ))}
-                        </Row>
+                        <AppText>
+                            {formatList([...plan.newClasses].sort(compareByName).map(describeClass))}
+                        </AppText>
                     </Card>
                 </>
             )}

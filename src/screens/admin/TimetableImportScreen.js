@@ -19,9 +19,8 @@ export default function TimetableImportScreen({ route, navigation }) {
         const savedMonths = savedDays.map(getMonth);
         showToast(t('timetable.import.saved', { count: savedDays.length }));
         importer.allowLeaving();
-        navigation.popTo('Timetable', {
-            month: savedMonths.includes(visibleMonth) ? visibleMonth : savedMonths[0],
-        });
+        const month = savedMonths.includes(visibleMonth) ? visibleMonth : savedMonths[0];
+        if (navigation.isFocused()) navigation.popTo('Timetable', { month });
     }
 
     return (

@@ -1,12 +1,16 @@
 // Joiners are kept, because Persian and Urdu spelling depends on them.
 const INVISIBLE_PATTERN = /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
+// Longer than any name or line of times, and short enough to keep every pattern match fast.
+const CELL_MAX_LENGTH = 500;
+
 export function cleanCell(text) {
     return text
         .normalize('NFC')
         .replace(INVISIBLE_PATTERN, '')
         .replace(/[\s\p{Cc}]+/gu, ' ')
-        .trim();
+        .trim()
+        .slice(0, CELL_MAX_LENGTH);
 }
 
 export function countFilledCells(row) {

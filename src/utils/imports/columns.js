@@ -1,5 +1,6 @@
 // A section is { headings, rows }: the rows under one header. A column is { index, heading, cells, sample }.
 import { listUnique } from '@rehal/functions/domain/arrays';
+import { assertColumnCount } from './importErrors.js';
 
 export function listSheetNames(rows) {
     return listUnique(rows.map((row) => row.sheet)).filter((sheet) => sheet !== null);
@@ -44,6 +45,7 @@ function listColumnKeys({ headings, rows }, getHeadingKey) {
 export function mergeSections(sections, getHeadingKey) {
     const keysBySection = sections.map((section) => listColumnKeys(section, getHeadingKey));
     const allKeys = listUnique(keysBySection.flat());
+    assertColumnCount(allKeys.length);
     const rows = sections.flatMap((section, sectionIndex) => {
         const cellIndexes = allKeys.map((key) => keysBySection[sectionIndex].indexOf(key));
         return section.rows.map((row) => ({

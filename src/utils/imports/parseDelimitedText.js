@@ -6,16 +6,25 @@ import { ImportError } from './importErrors.js';
 const DELIMITERS = ['\t', ';', ',', '|', '،', '؛'];
 const SAMPLE_ROW_COUNT = 60;
 
+// Well above what either import accepts. It only saves parsing the rest.
+const ROW_MAX_COUNT = 20_000;
+
 // Excel's separator hint, a Markdown fence, and a rule drawn under a heading.
 const MARKUP_LINE_PATTERN = /^(sep=.|```\w*|[-=+|: ]{3,})$/gm;
 
-// In cells copied from a web page, a lone quotation mark is a ditto mark and opens no quoted field.
-const PASTED_DITTO_PATTERN = /\t"(?=\t|$)/gm;
+const LONE_QUOTE_PATTERN = /([\t;, ])"(?=[\t;, ]|$)/g;
+
+/** On a line where every quotation mark stands alone, they are ditto marks and open no quoted field. */
+function replaceDittoMarks(line) {
+    const replacedLine = line.replace(LONE_QUOTE_PATTERN, '$1〃');
+    return replacedLine.includes('"') || !/\d[:.]\d\d/.test(line) ? line : replacedLine;
+}
 
 /** Papa's own guess goes by the first ten rows, so title rows mislead it. */
 function detectDelimiter(text) {
+    const sampleText = text.trimStart().split('\n', SAMPLE_ROW_COUNT).join('\n');
     const candidates = DELIMITERS.map((delimiter) => {
-        const { data } = Papa.parse(text, { delimiter, preview: SAMPLE_ROW_COUNT, skipEmptyLines: true });
+        const { data } = Papa.parse(sampleText, { delimiter, skipEmptyLines: true });
         const splitRows = data.filter((cells) => cells.length > 1);
         const rowGroups = [...groupBy(splitRows, (cells) => cells.length).values()];
         const [equalWidthRows = []] = listTopScoring(rowGroups, (rows) => rows.length);
@@ -32,11 +41,11 @@ export function parseDelimitedText(rawText) {
     const text = rawText
         .replace(/\r\n?/g, '\n')
         .replace(MARKUP_LINE_PATTERN, '')
-        .replace(PASTED_DITTO_PATTERN, '\t〃');
+        .replace(/^.+$/gm, replaceDittoMarks);
     const rows = [];
     let line = 1;
     Papa.parse(text, {
-        delimiter: detectDelimiter(text.trimStart()),
+        delimiter: detectDelimiter(text),
         newline: '\n',
         step({ data: cells, errors }) {
             // A stray quotation mark swallows the rows after it, so nothing of the file can be trusted.
@@ -45,6 +54,9 @@ export function parseDelimitedText(rawText) {
             }
             const row = { sheet: null, line, cells: cells.map(cleanCell) };
             if (countFilledCells(row) > 0) rows.push(row);
+            if (rows.length > ROW_MAX_COUNT) {
+                throw new ImportError(`rowCount exceeds ${ROW_MAX_COUNT}`, 'imports.errors.tooManyRows');
+            }
             line += cells.join('').split('\n').length;
         },
     });

@@ -1,9 +1,8 @@
 // A table is a list of non-empty rows: { sheet, line, cells }. `sheet` is null unless there are several.
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { assertFileSize, ImportError } from './importErrors.js';
+import { assertColumnCount, assertFileSize, COLUMN_MAX_COUNT, ImportError } from './importErrors.js';
 import { parseDelimitedText } from './parseDelimitedText.js';
 
-const COLUMN_MAX_COUNT = 250;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
 // PDF, PNG, JPEG, and the container of .xls files and password-protected workbooks.
@@ -15,11 +14,7 @@ function hasSignature(bytes, signature) {
 
 function validateTable(rows) {
     if (rows.length === 0) throw new ImportError('The table has no rows', 'imports.errors.empty');
-    if (rows.some((row) => row.cells.slice(COLUMN_MAX_COUNT).some(Boolean))) {
-        throw new ImportError(`A row has over ${COLUMN_MAX_COUNT} cells`, 'imports.errors.tooManyColumns', {
-            maximum: COLUMN_MAX_COUNT,
-        });
-    }
+    rows.forEach(({ cells }) => assertColumnCount(cells.findLastIndex(Boolean) + 1));
     return rows.map((row) => ({ ...row, cells: row.cells.slice(0, COLUMN_MAX_COUNT) }));
 }
 

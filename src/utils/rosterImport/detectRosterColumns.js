@@ -20,7 +20,7 @@ function selectNameColumns({ name, firstName, lastName }, rows) {
             ` ${toSearchKey(cells[name.index])} `.includes(` ${toSearchKey(cells[part.index])} `),
         );
     if (name && [firstName, lastName].filter(Boolean).every(containsPart)) return [name];
-    return [firstName ?? name, lastName ?? name].filter(Boolean);
+    return [firstName ?? name, lastName ?? name];
 }
 
 function detectByHeadings(columns, rows) {

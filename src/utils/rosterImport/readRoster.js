@@ -11,6 +11,7 @@ import { isScientificNotation, parsePhone } from './parsePhone.js';
 
 // Leaves room for titles and other sheets, and refuses a huge table before any cell is parsed.
 const TABLE_MAX_ROWS = 2 * ROSTER_MAX_ROWS;
+const UNUSED_ROW_MAX_CELLS = 2;
 
 const PLACEHOLDER_PATTERN = /^([-–—?.0]+|n\/?a|none|nil|null|unknown|tb[acd])$/i;
 const SPREADSHEET_ERROR_PATTERN = /^#([A-Z/0]+[!?]|N\/A)/;
@@ -30,7 +31,7 @@ function readFields({ cells }, mapping) {
             ? getCell(field)
             : getCell(field).replace(PLACEHOLDER_PATTERN, '');
     return {
-        name: `${getCell('name')} ${getCell('lastName')}`.trim(),
+        name: getCell('name') && `${getCell('name')} ${getCell('lastName')}`.trim(),
         className: getOptionalCell('className'),
         guardianName: `${getOptionalCell('guardianName')} ${getOptionalCell('guardianLastName')}`.trim(),
         phoneText: getOptionalCell('guardianPhone'),
@@ -90,11 +91,19 @@ function buildEntries(validRows) {
     });
 }
 
+/** A register's spare rows hold only a running number, or a formula's result. */
+function isUnusedRow(row, mapping) {
+    return (
+        countFilledCells(row) <= UNUSED_ROW_MAX_CELLS &&
+        Object.values(mapping).every((index) => !row.cells[index])
+    );
+}
+
 function readEntries(table, mapping) {
-    const rows = table.rows.map((row) => {
-        const fields = readFields(row, mapping);
-        return { ...row, fields, fault: findFault(fields) };
-    });
+    const rows = table.rows
+        .map((row) => ({ ...row, fields: readFields(row, mapping) }))
+        .filter((row) => !isUnusedRow(row, mapping))
+        .map((row) => ({ ...row, fault: findFault(row.fields) }));
     const validRows = rows.filter((row) => !row.fault);
     const toProblem = ({ fault: [fault, text], ...row }) =>
         createMessage(

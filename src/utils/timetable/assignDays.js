@@ -49,20 +49,37 @@ function addMonthAndYearCells(parts, { cells }, mapping) {
     return month && { ...parts, month, year };
 }
 
-/** A year without a month counts only in the first title, since a repeated one would undo a new year. */
+function addTitleDate(parts, titleDates) {
+    const monthTitle =
+        titleDates.find(({ month, year }) => month && year) ?? titleDates.find(({ month }) => month);
+    const month = parts.month ?? monthTitle?.month ?? null;
+    const yearTitle = titleDates.find((title) => title.year && [month, null].includes(title.month));
+    return { ...parts, month, year: parts.year ?? yearTitle?.year ?? null };
+}
+
+/** Titles count only where the day numbers start again. Text in the middle of a month is a note. */
 function addTitleDates(partsList, rows, visibleMonth) {
-    const firstRow = rows.find((row) => row.hasTimes);
+    let previousDate = null;
     return partsList.map((parts, index) => {
         if (parts === null) return null;
-        const titleDates = (rows[index].titles ?? []).map((title) =>
-            parseTitle(title, Number(visibleMonth.slice(0, 4))),
+        const isFirst = previousDate === null;
+        const titles = isFirst || parts.date <= previousDate ? (rows[index].titles ?? []) : [];
+        previousDate = parts.date;
+        const titleDates = titles.map((title) => parseTitle(title, Number(visibleMonth.slice(0, 4))));
+        // A title such as "Timetable 2026/27" is repeated after the new year too.
+        return addTitleDate(
+            parts,
+            titleDates.filter(({ month }) => isFirst || month),
         );
-        const month = parts.month ?? titleDates.find((title) => title.month)?.month ?? null;
-        const yearTitle = titleDates.find(
-            (title) => title.year && (title.month ? title.month === month : rows[index] === firstRow),
-        );
-        return { ...parts, month, year: parts.year ?? yearTitle?.year ?? null };
     });
+}
+
+/** A first month that the user chose replaces the first row's month, and every year that a title gave. */
+function omitAssumedStart(partsList) {
+    const firstParts = partsList.find(Boolean);
+    return partsList.map(
+        (parts) => parts && { ...parts, year: null, month: parts === firstParts ? null : parts.month },
+    );
 }
 
 /** Rows numbered from 1 under a title such as "Ramadan 1448" count the days of that month. */
@@ -104,7 +121,12 @@ function listWeekdayQuestions(datedRows, columns) {
 }
 
 function assignConsecutiveDays({ columns, rows }, visibleMonth, choices) {
-    const firstDay = choices.firstDay ?? `${visibleMonth}-01`;
+    const firstParts = addTitleDates(
+        [{ year: null, month: null, date: 1 }],
+        rows.filter(isDayRow),
+        visibleMonth,
+    );
+    const firstDay = choices.firstDay ?? `${inferFirstMonth(firstParts, visibleMonth)}-01`;
     const datedRows = rows
         .filter(isDayRow)
         .map((row, index) => ({ ...row, day: addDays(firstDay, index), weekdays: [] }));
@@ -141,9 +163,7 @@ export function assignDays(table, mapping, visibleMonth, choices) {
     );
     const rowParts = cellParts.map((parts, index) => addMonthAndYearCells(parts, rows[index], mapping));
     const titledParts = addTitleDates(rowParts, rows, visibleMonth);
-    const partsList = choices.firstMonth
-        ? titledParts.map((parts) => parts && { ...parts, year: null })
-        : titledParts;
+    const partsList = choices.firstMonth ? omitAssumedStart(titledParts) : titledParts;
     const firstMonth = choices.firstMonth ?? inferFirstMonth(partsList, visibleMonth);
     const days = completeDates(partsList, firstMonth);
     const datedRows = rows
@@ -155,7 +175,7 @@ export function assignDays(table, mapping, visibleMonth, choices) {
     return {
         // A perpetual timetable lists 29 February for the years that have one.
         rows: datedRows.filter(({ day }) => !day?.endsWith('-02-29') || isRealDay(day)),
-        start: { firstMonth, hasMonths: partsList.some((parts) => parts?.month) },
+        start: { firstMonth, hasMonths: rowParts.some((parts) => parts?.month) },
         questions: [...questions, ...hijriQuestions, ...listWeekdayQuestions(datedRows, columns)],
     };
 }

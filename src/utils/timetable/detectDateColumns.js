@@ -1,7 +1,7 @@
 import { isMajority, listTopScoring } from '../imports/cells.js';
 import { createMessage, createQuestion } from '../imports/messages.js';
 import { listDateWords } from './calendarNames.js';
-import { getHeadingTags, isHijriHeading, isTimeHeading } from './headings.js';
+import { getHeadingTags, isHijriHeading, isMonthHeading, isTimeHeading } from './headings.js';
 import { DATE_ORDERS, parseDateCells, parseMonth } from './parseDate.js';
 
 const SAMPLE_CELL_COUNT = 40;
@@ -12,7 +12,7 @@ export function countConsecutiveDates(partsList) {
 
 function getHeadingRank(heading) {
     const tags = getHeadingTags(heading);
-    if (tags.has('date') || parseMonth(heading)) return 2;
+    if (tags.has('date') || isMonthHeading(heading)) return 2;
     return tags.has('day') ? 1 : 0;
 }
 
@@ -51,11 +51,11 @@ function isYearColumn({ heading, sample }) {
 }
 
 /** Returns { mapping: { date, month, year }, questions }. Few files have the last two columns. */
-export function detectDateColumns(allColumns) {
+export function detectDateColumns(allColumns, rowCount) {
     const columns = allColumns.filter(({ heading }) => !isTimeHeading(heading) && !isHijriHeading(heading));
     const monthColumn = columns.find(isMonthColumn);
     const candidates = columns
-        .filter((column) => column !== monthColumn)
+        .filter((column) => column !== monthColumn && column.cells.length >= rowCount / 2)
         .map(toCandidate)
         .filter(Boolean);
     const mostPrecise = listTopScoring(candidates, ({ precision }) => precision);

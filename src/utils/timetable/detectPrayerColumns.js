@@ -8,33 +8,58 @@ import { areRoundedTimes } from './timetableWarnings.js';
 
 const RELATION_RANKS = { start: 3, named: 2, substitute: 1, congregation: 1 };
 
-function listCandidates(columns, prayer) {
+// Two columns that never differ by more than this are one time, rounded differently.
+const ROUNDING_MAX_MINUTES = 1;
+
+function listCandidates(columns, rows, prayer) {
     return columns.flatMap((column) => {
         const relation = getPrayerRelation(column.heading, prayer);
         if (relation === null) return [];
-        const minutesList = column.cells
-            .map((cell) => parsePrayerMinutes(cell, prayer))
-            .filter((minutes) => minutes !== null);
-        return minutesList.length > 0 ? [{ column, relation, minutesList }] : [];
+        const minutesByRow = rows.map(({ cells }) => parsePrayerMinutes(cells[column.index], prayer));
+        const knownMinutes = minutesByRow.filter((minutes) => minutes !== null);
+        return knownMinutes.length > 0 ? [{ column, relation, minutesByRow, knownMinutes }] : [];
     });
 }
 
-function getMean(numbers) {
-    return numbers.reduce((sum, number) => sum + number, 0) / numbers.length;
+/** For each row, the minutes by which `first` is later than `second`; 0 if either has no time. */
+function listDifferences(first, second) {
+    return first.minutesByRow.map((minutes, index) => {
+        const otherMinutes = second.minutesByRow[index];
+        return minutes === null || otherMinutes === null ? 0 : minutes - otherMinutes;
+    });
 }
 
+const compareByTime = (first, second) =>
+    listDifferences(first, second).reduce((sum, difference) => sum + difference, 0);
+const areEquivalent = (first, second) =>
+    listDifferences(first, second).every((difference) => Math.abs(difference) <= ROUNDING_MAX_MINUTES);
+
 /** The distinct columns that may hold the prayer's start, earliest first. */
-function listBestCandidates(columns, prayer) {
+function listBestCandidates(columns, rows, prayer) {
     // "Asr begins" does not rule out the "Hanafi Asr" beside it.
     const maxRank = prayer === 'asr' ? RELATION_RANKS.named : RELATION_RANKS.start;
-    const bestNamed = listTopScoring(listCandidates(columns, prayer), ({ relation }) =>
+    const bestNamed = listTopScoring(listCandidates(columns, rows, prayer), ({ relation }) =>
         Math.min(RELATION_RANKS[relation], maxRank),
     );
-    return listTopScoring(bestNamed, ({ minutesList }) => (areRoundedTimes(minutesList) ? 0 : 1))
-        .sort((first, second) => getMean(first.minutesList) - getMean(second.minutesList))
+    // Congregation times are round, and are often given only on the days that they change.
+    const resemblesStart = ({ knownMinutes }) =>
+        knownMinutes.length > rows.length / 2 && !areRoundedTimes(knownMinutes);
+    return listTopScoring(bestNamed, (candidate) => Number(resemblesStart(candidate)))
         .filter(
-            ({ minutesList }, index, sorted) => minutesList.join() !== sorted[index - 1]?.minutesList.join(),
-        );
+            (candidate, index, candidates) =>
+                candidates.findIndex((other) => areEquivalent(candidate, other)) === index,
+        )
+        .sort(compareByTime);
+}
+
+/** Each option's sample comes from the first row in which the columns differ. */
+function listOptions(candidates, rows) {
+    const differences = listDifferences(candidates.at(-1), candidates[0]);
+    const { cells } = rows.find((row, index) => differences[index] > ROUNDING_MAX_MINUTES) ?? rows[0];
+    return candidates.map(({ column }) => ({
+        value: column.index,
+        column: { ...column, sample: cells[column.index] },
+    }));
 }
 
 function getQuestionReason(prayer, candidates) {
@@ -45,22 +70,24 @@ function getQuestionReason(prayer, candidates) {
     return prayer === 'asr' ? 'timetable.questions.whichAsr' : 'timetable.questions.whichStart';
 }
 
-function detectByHeadings(columns) {
+function detectByHeadings(columns, rows) {
     const mapping = {};
     const questions = [];
     for (const prayer of PRAYERS) {
-        const candidates = listBestCandidates(columns, prayer);
+        const candidates = listBestCandidates(columns, rows, prayer);
         const reason = getQuestionReason(prayer, candidates);
-        const options = candidates.map(({ column }) => ({ value: column.index, column }));
         mapping[prayer] = candidates[0]?.column.index ?? null;
-        if (reason) questions.push(createQuestion(prayer, createMessage(reason, { prayer }), options));
+        if (reason)
+            questions.push(
+                createQuestion(prayer, createMessage(reason, { prayer }), listOptions(candidates, rows)),
+            );
     }
     return { mapping, questions };
 }
 
 /** Returns { mapping, questions }. While a question is open, the mapping holds its first option. */
-export function detectPrayerColumns(columns) {
-    if (columns.some((column) => isPrayerHeading(column.heading))) return detectByHeadings(columns);
+export function detectPrayerColumns(columns, rows) {
+    if (columns.some((column) => isPrayerHeading(column.heading))) return detectByHeadings(columns, rows);
     const { mapping, isCertain } = guessPrayerColumns(columns.filter((column) => isTime(column.sample)));
     return { mapping, questions: isCertain ? [] : [createColumnConfirmation()] };
 }

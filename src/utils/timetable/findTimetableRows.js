@@ -1,31 +1,32 @@
+import { groupBy } from '@rehal/functions/domain/arrays';
 import { toLatinDigits } from '@rehal/functions/domain/text';
 import { PRAYERS } from '@rehal/functions/domain/timetable/prayers';
-import { isMajority } from '../imports/cells.js';
+import { isMajority, listTopScoring } from '../imports/cells.js';
 import { joinHeaderRows, mergeSections } from '../imports/columns.js';
 import { ImportError } from '../imports/importErrors.js';
-import { listWords } from '../imports/words.js';
 import {
+    getHeadingKey,
     getHeadingTags,
-    isHijriHeading,
     isPrayerHeading,
     isQualifierHeading,
     isTimeHeading,
 } from './headings.js';
-import { parseDate, parseMonth } from './parseDate.js';
+import { parseDate } from './parseDate.js';
 import { isTime } from './parseTime.js';
 
 const MIN_TIME_COUNT = 3;
 const MIN_PRAYER_NAME_COUNT = 3;
-const EMBEDDED_TIME_PATTERN = /(?:^|[ /]+)(\d{1,2}[:.]\d\d(?::\d\d)?(?: ?[ap]m)?)(?=[ /]|$)/i;
+const EMBEDDED_TIME_PATTERN = /(?:^|[ /]+)(\d{1,2}[:.]\d\d(?::\d\d)?(?: ?[ap]m)?|〃)(?=[ /]|$)/i;
 
 const hasTimes = (cells) => cells.filter(isTime).length >= MIN_TIME_COUNT;
 
 function splitAtTimes(cell) {
+    if (!/[ /]/.test(cell) || isTime(cell)) return [cell];
     const pieces = toLatinDigits(cell)
         .split(EMBEDDED_TIME_PATTERN)
         .map((piece) => piece.trim())
         .filter(Boolean);
-    return pieces.length < 2 || isTime(cell) || parseDate(cell)?.year ? [cell] : pieces;
+    return pieces.length < 2 || parseDate(cell)?.year ? [cell] : pieces;
 }
 
 /** Text copied from a PDF has spaces between its columns. An occasional time inside a note is left alone. */
@@ -77,9 +78,11 @@ function alignHeadings(headerRows, firstRow) {
 }
 
 /** The texts above a row of times that may name its month, nearest first. */
-function listTitles(textRows, headerRows) {
+function listTitles(textRows, headerRows, timeRow) {
+    const listDateHeadings = ({ cells }) =>
+        cells.filter((cell, index) => !isTime(timeRow.cells[index] ?? ''));
     return textRows
-        .flatMap((row) => (headerRows.includes(row) ? row.cells : [row.cells.join(' ')]))
+        .flatMap((row) => (headerRows.includes(row) ? listDateHeadings(row) : [row.cells.join(' ')]))
         .reverse();
 }
 
@@ -100,7 +103,9 @@ function splitIntoSections(rows) {
         if (headerRows.length > 0 || sections.length === 0) {
             sections.push({ headings: alignHeadings(headerRows, row), rows: [] });
         }
-        const titles = [...listTitles(sheetTextRows, headerRows), isNewSheet && row.sheet].filter(Boolean);
+        const titles = [...listTitles(sheetTextRows, headerRows, row), isNewSheet && row.sheet].filter(
+            Boolean,
+        );
         sections.at(-1).rows.push(...textRows.slice(headerEnd), { ...row, titles });
         textRows = [];
         previousSheet = row.sheet;
@@ -109,10 +114,26 @@ function splitIntoSections(rows) {
     return sections;
 }
 
-/** Each month's header may put that month's name, Gregorian or Hijri, over the same column. */
-function getHeadingKey(heading) {
-    if (!isTimeHeading(heading) && isHijriHeading(heading)) return 'hijri';
-    return parseMonth(heading) ? 'month name' : listWords(heading).join(' ');
+/**
+ * A row with a cell too few or too many has its later times under the wrong prayers. That happens when
+ * a web page merges congregation times down a column, or a PDF adds a time on Fridays.
+ */
+function markMisalignedRows({ headings, rows }) {
+    const rowsByWidth = groupBy(
+        rows.filter((row) => row.hasTimes),
+        (row) => row.cells.length,
+    );
+    const [usualWidth] = listTopScoring([...rowsByWidth.keys()], (width) => rowsByWidth.get(width).length);
+    const minWidth = headings.findLastIndex(isPrayerHeading) + 1;
+    function isMisaligned({ cells, isSplit }) {
+        if (headings.length === 0) return cells.length !== usualWidth;
+        if (isSplit) return cells.length !== headings.length;
+        return cells.length < minWidth || cells.slice(headings.length).some(isTime);
+    }
+    return {
+        headings,
+        rows: rows.map((row) => ({ ...row, isMisaligned: row.hasTimes && isMisaligned(row) })),
+    };
 }
 
 /**
@@ -127,7 +148,7 @@ export function findTimetableRows(tableRows) {
     const sections = splitIntoSections(splitJoinedCells(tableRows));
     if (sections.length === 0)
         throw new ImportError(`No row has ${MIN_TIME_COUNT} times`, 'timetable.errors.noTimes');
-    const { columns, rows } = mergeSections(sections, getHeadingKey);
+    const { columns, rows } = mergeSections(sections.map(markMisalignedRows), getHeadingKey);
     const timeRows = rows.filter((row) => row.hasTimes);
     const omitNotes = (column) => {
         const cells = timeRows.map((row) => row.cells[column.index]).filter(Boolean);

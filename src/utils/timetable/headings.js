@@ -1,24 +1,26 @@
 import { PRAYERS } from '@rehal/functions/domain/timetable/prayers';
 import { createTagger, listWords } from '../imports/words.js';
+import { getMonthNumber, listDateWords } from './calendarNames.js';
 
 // Case, accents, apostrophes and doubled letters are folded, so "Ishaa" and "'Ishā" are both "isha".
 const getTag = createTagger({
     fajr: `fajr fajar fajir fajer fadjr fadjer fadschr fagr fejr fecr fazr fojr fojor fayr subh subuh sobh soubh
-        shubuh subah sobeh sabah sabahu zora dawn alfajiri subax morgengebet فجر صبح ফজর фаджр`,
+        shubuh subah sobeh sabahu zora dawn alfajiri subax morgengebet فجر صبح ফজর фаджр`,
     dhuhr: `dhuhr duhr dhur duhur dhuhur dhuhar dhohr dohr dhor dhohor dhouhr douhr thuhr thuhur zuhr zuhur zuhar
         zohr zohar zohor zoher zouhr dzuhur johr öğle öğlen podne dreka mittag mittagsgebet adhuhuri ظهر ظہر যোহর জোহর зухр`,
     asr: `asr asar aser asir ashar asor ikindi ikindija ikindia nachmittag nachmittagsgebet alasiri casar
         عصر আসর аср`,
-    maghrib: `maghrib magrib maghreb magreb maghrb magrhib mughrib maghrib akşam akšam akshami abend abendgebet
+    maghrib: `maghrib magrib maghreb magreb maghrb magrhib mughrib akşam akšam akshami abend abendgebet
         magharibi maqrib مغرب মাগরিব магриб`,
     isha: `isha ishah esha eshah icha ischa isya isyak isja ichae ishai yatsı jacija jacia nacht nachtgebet
         cisha عشاء ইশা এশা иша`,
-    fastStart: 'imsak imsaku sehri sahri sehar sahur suhur suhoor sahoor إمساك سحور سحری',
+    // These mean Fajr only in a timetable that has no column of that name, as in Turkey.
+    fajrSubstitute: 'sabah imsak imsaku sehri sahri sehar sahur suhur suhoor sahoor إمساك سحور سحری',
     noon: 'noon midday',
     sunset: 'sunset iftar iftari berbuka sonnenuntergang coucher غروب إفطار',
     asrMethod: 'hanafi shafi shafii mithl mithal',
     otherTime: `sunrise sunup rise shuruq shuruk shurooq shurook shorooq shorouk shourouk shoroeq shouruq chourouk
-        chourouq syuruk terbit güneş izlazak sonnenaufgang zonsopgang zonsopkomst lever ishraq duha dhuha zawal
+        chourouq syuruk terbit güneş lindja izlazak sonnenaufgang zonsopgang zonsopkomst lever ishraq duha dhuha zawal
         midnight tahajjud qiyam kıble شروق طلوع ضحى زوال`,
     extraPrayer: 'jumuah jumua jumah juma jumat taraweeh tarawih جمعة تراويح',
     start: 'begins begin beginning start starts début بداية',
@@ -35,17 +37,26 @@ const getTag = createTagger({
     year: 'year jaar jahr année tahun yıl año سنة',
 });
 
-const TIME_TAGS = [...PRAYERS, 'fastStart', 'noon', 'sunset', 'otherTime', 'extraPrayer', 'congregation'];
+const TIME_TAGS = [
+    ...PRAYERS,
+    'fajrSubstitute',
+    'noon',
+    'sunset',
+    'otherTime',
+    'extraPrayer',
+    'congregation',
+];
 const QUALIFIER_TAGS = ['start', 'adhan', 'congregation', 'asrMethod'];
-const SUBSTITUTE_TAGS = { fajr: 'fastStart', dhuhr: 'noon', maghrib: 'sunset' };
+const SUBSTITUTE_TAGS = { fajr: 'fajrSubstitute', dhuhr: 'noon', maghrib: 'sunset' };
 
 // Database exports join words without a separator, as in "fajriqamah".
 const JOINED_SUFFIX_PATTERN = /(begin|start|iqam|jama|time)/gi;
 
-/** The set of tags of the heading's words. */
+const listHeadingWords = (heading) => listWords(heading.replace(JOINED_SUFFIX_PATTERN, ' $1'));
+const getWordTag = (word) => getTag(word) ?? getTag(word.replace(/^[ae]l/, ''));
+
 export function getHeadingTags(heading) {
-    const words = listWords(heading.replace(JOINED_SUFFIX_PATTERN, ' $1'));
-    return new Set(words.map((word) => getTag(word) ?? getTag(word.replace(/^[ae]l/, ''))).filter(Boolean));
+    return new Set(listHeadingWords(heading).map(getWordTag).filter(Boolean));
 }
 
 function hasAnyTag(heading, tags) {
@@ -57,6 +68,16 @@ export const isPrayerHeading = (heading) => hasAnyTag(heading, PRAYERS);
 export const isTimeHeading = (heading) => hasAnyTag(heading, TIME_TAGS);
 export const isQualifierHeading = (heading) => hasAnyTag(heading, QUALIFIER_TAGS);
 export const isHijriHeading = (heading) => hasAnyTag(heading, ['hijri', 'ramadan']);
+export const isMonthHeading = (heading) => getMonthNumber(listDateWords(heading)[0]) !== null;
+
+/** Identifies a column across repeated headers, which may respell a prayer or name each month above its days. */
+export function getHeadingKey(heading) {
+    if (!isTimeHeading(heading) && isHijriHeading(heading)) return 'hijri';
+    if (!isTimeHeading(heading) && isMonthHeading(heading)) return 'month name';
+    return listHeadingWords(heading)
+        .map((word) => (PRAYERS.includes(getWordTag(word)) ? getWordTag(word) : word))
+        .join(' ');
+}
 
 /**
  * How a heading relates to `prayer`: 'start' ("Fajr begins"), 'named' ("Fajr"), 'substitute' ("Sunset" for

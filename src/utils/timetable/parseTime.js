@@ -46,6 +46,8 @@ export function isTime(cell) {
 /** The minutes after the day's midnight at which `prayer` falls, or null. A late Isha exceeds 24 hours. */
 export function parsePrayerMinutes(cell, prayer) {
     let minutes = parseTime(cell);
+    // A Dhuhr before noon often gets the "pm" of the rest of its column, as in 11:50 pm or 23:50.
+    if (prayer === 'dhuhr' && minutes >= DAY_MINUTES - 60) return minutes - HALF_DAY_MINUTES;
     if (minutes === null || minutes >= HALF_DAY_MINUTES + 60) return minutes;
     minutes %= HALF_DAY_MINUTES;
     while (minutes < EARLIEST_HOURS[prayer] * 60) minutes += HALF_DAY_MINUTES;

@@ -25,6 +25,7 @@ function assertCount(name, count, maximum) {
 
 /** Two rows that disagree about a day are both rejected, since either may be the wrong one. */
 function findRowProblem(row, sameDayRows, mapping) {
+    if (row.isMisaligned) return createMessage('timetable.problems.misaligned', {}, row);
     if (row.day === null) {
         const text = [row.cells[mapping.date], row.cells[mapping.month]].filter(Boolean).join(' ');
         return createMessage(
@@ -77,12 +78,14 @@ export function readTimetable(tableRows, { visibleMonth, ...choices }) {
     const selectedRows = selectSheetRows(tableRows, sheetNames);
     assertCount('rowCount', selectedRows.length, TABLE_MAX_ROWS);
     const table = findTimetableRows(selectedRows);
-    assertCount('dayCount', table.rows.filter((row) => row.hasTimes).length, TIMETABLE_MAX_DAYS);
+    const timeRows = table.rows.filter((row) => row.hasTimes);
+    assertCount('dayCount', timeRows.length, TIMETABLE_MAX_DAYS);
 
-    const dateColumns = detectDateColumns(table.columns);
+    const dateColumns = detectDateColumns(table.columns, timeRows.length);
     const dateIndexes = Object.values(dateColumns.mapping);
     const prayerColumns = detectPrayerColumns(
         table.columns.filter(({ index }) => !dateIndexes.includes(index)),
+        timeRows,
     );
     const mapping = applyColumnChoices({ ...dateColumns.mapping, ...prayerColumns.mapping }, choices);
     const { rows, start, questions: dayQuestions } = assignDays(table, mapping, visibleMonth, choices);

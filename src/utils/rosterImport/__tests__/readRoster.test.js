@@ -37,6 +37,7 @@ test.each([
     ['a two-row header', ['Parent,,Pupil,', 'Name,Phone,Name,Class', `Sana Noor,${PHONE},Aisha Noor,Hifz 2`]],
     ['a labelled class above the list', ['Class: Hifz 2', 'Name,Phone', `Aisha Noor,${PHONE}`]],
     ['two numbers in a cell', ['Name,Class,Phone', `Aisha Noor,Hifz 2,${PHONE} (mum) / 07700 900102`]],
+    ['spare numbered rows', ['No.,Name,Class,Phone', `1,Aisha Noor,Hifz 2,${PHONE}`, '2,,,']],
     ['no headings', [`1\tAisha Noor\tHifz 2\t${PHONE}`]],
 ])('reads %s', (kind, lines) => {
     expect(readLines(lines)).toMatchObject({

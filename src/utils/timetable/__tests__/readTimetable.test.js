@@ -72,6 +72,33 @@ describe('dates', () => {
         ]);
     });
 
+    test('a title names the month of rows without dates', () => {
+        expect(listDays(readLines(['March 2027', HEADER.slice(5), TIMES]))).toEqual(['2027-03-01']);
+    });
+
+    test('a note in the middle of a month does not change the month', () => {
+        expect(listDays(readLines([HEADER, `1,${TIMES}`, 'Eid is on 10 March', `2,${TIMES}`]))).toEqual([
+            '2027-02-01',
+            '2027-02-02',
+        ]);
+    });
+
+    test('a number beside the table is not taken for the date', () => {
+        const reading = readLines([
+            `Month,Day,${HEADER.slice(5)},Jumuah,1:00`,
+            `3,1,${TIMES},Minutes,30`,
+            `3,2,${TIMES},,`,
+            `3,3,${TIMES},,`,
+        ]);
+        expect(listDays(reading)).toEqual(['2027-03-01', '2027-03-02', '2027-03-03']);
+    });
+
+    test('the chosen first month replaces a title’s', () => {
+        expect(listDays(readLines(['June 2028', HEADER, `1,${TIMES}`], { firstMonth: '2027-09' }))).toEqual([
+            '2027-09-01',
+        ]);
+    });
+
     test('the chosen first month replaces the assumed one', () => {
         expect(listDays(readDates(['1'], { firstMonth: '2027-09' }))).toEqual(['2027-09-01']);
     });
@@ -92,8 +119,26 @@ describe('times', () => {
         expect(readLines([HEADER, `1,1:40,1:11,5:36,9:37,${isha}`]).days[0].times.isha).toBe('00:10');
     });
 
-    test('Dhuhr before noon stays in the morning', () => {
-        expect(readLines([HEADER, '1,5:09,11:48,2:02,4:30,6:06']).days[0].times.dhuhr).toBe('11:48');
+    test('a later header may respell a prayer', () => {
+        expect(
+            readLines([HEADER, `1,${TIMES}`, HEADER.replace('Dhuhr', 'Zuhr'), `2,${TIMES}`]).days,
+        ).toHaveLength(2);
+    });
+
+    test.each([',', ' '])('ditto marks between %j repeat the time above', (separator) => {
+        const lines = [HEADER, `1,${TIMES}`, '2,5:07,",",5:42,7:08'].map((line) =>
+            line.replaceAll(',', separator),
+        );
+        expect(formatDays(readLines(lines))[1]).toBe('2027-02-02 05:07 12:18 15:02 17:42 19:08');
+    });
+
+    test('a column that is filled only when it changes is not a start time', () => {
+        const reading = readLines([`${HEADER},Asr`, `1,${TIMES},3:30`, `2,${TIMES},`, `3,${TIMES},`]);
+        expect(reading).toMatchObject({ questions: [], problems: [], mapping: { asr: 3 } });
+    });
+
+    test.each(['11:48', '11:48 PM', '23:48'])('Dhuhr at %s is before noon', (dhuhr) => {
+        expect(readLines([HEADER, `1,5:09,${dhuhr},2:02,4:30,6:06`]).days[0].times.dhuhr).toBe('11:48');
     });
 
     test('a clock change is kept as written, without a warning', () => {
@@ -169,6 +214,29 @@ describe('problems', () => {
         const reading = readLines([HEADER, `1,${TIMES}`, line, `3,${TIMES}`]);
         expect(describeAll(reading.problems)).toEqual([expected]);
         expect(listDays(reading)).toEqual(['2027-02-01', '2027-02-03']);
+    });
+
+    test.each([
+        [
+            'a merged cell that was dropped',
+            [
+                'Date,Fajr,Dhuhr,Asr,Maghrib,Iqamah,Isha,Isha Iqamah',
+                '1,5:09,12:18,3:02,5:40,5:45,7:06,8:00',
+                `2,${TIMES},8:00`,
+            ],
+        ],
+        [
+            'an extra time on a Friday',
+            [
+                '4 5:09 12:18 3:02 5:40 7:06',
+                '5 5:09 12:18 3:02 5:40 7:06',
+                '6 5:09 12:18 1:15 3:02 5:40 7:06',
+            ],
+        ],
+    ])('a row with %s is left out', (name, lines) => {
+        expect(readLines(lines).problems).toMatchObject([
+            { reason: 'timetable.problems.misaligned', line: 3 },
+        ]);
     });
 
     test('a day that the month lacks is a problem', () => {
