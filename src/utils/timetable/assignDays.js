@@ -96,7 +96,8 @@ function countsHijriDays(partsList, rows) {
 function findWeekdayMismatch(datedRows, columns) {
     const listCellWeekdays = (cell = '') => listWeekdays(listDateWords(cell).join(' '));
     const weekdayColumn = columns.find(
-        ({ cells }) =>
+        ({ cells, isSparse }) =>
+            !isSparse &&
             cells[0] !== cells[1] &&
             isMajority(cells.slice(0, 7), (cell) => listCellWeekdays(cell).length > 0),
     );

@@ -51,11 +51,11 @@ function isYearColumn({ heading, sample }) {
 }
 
 /** Returns { mapping: { date, month, year }, questions }. Few files have the last two columns. */
-export function detectDateColumns(allColumns, rowCount) {
+export function detectDateColumns(allColumns) {
     const columns = allColumns.filter(({ heading }) => !isTimeHeading(heading) && !isHijriHeading(heading));
     const monthColumn = columns.find(isMonthColumn);
     const candidates = columns
-        .filter((column) => column !== monthColumn && column.cells.length >= rowCount / 2)
+        .filter((column) => column !== monthColumn && !column.isSparse)
         .map(toCandidate)
         .filter(Boolean);
     const mostPrecise = listTopScoring(candidates, ({ precision }) => precision);

@@ -42,8 +42,7 @@ function listBestCandidates(columns, rows, prayer) {
         Math.min(RELATION_RANKS[relation], maxRank),
     );
     // Congregation times are round, and are often given only on the days that they change.
-    const resemblesStart = ({ knownMinutes }) =>
-        knownMinutes.length > rows.length / 2 && !areRoundedTimes(knownMinutes);
+    const resemblesStart = ({ column, knownMinutes }) => !column.isSparse && !areRoundedTimes(knownMinutes);
     return listTopScoring(bestNamed, (candidate) => Number(resemblesStart(candidate)))
         .filter(
             (candidate, index, candidates) =>
@@ -88,6 +87,8 @@ function detectByHeadings(columns, rows) {
 /** Returns { mapping, questions }. While a question is open, the mapping holds its first option. */
 export function detectPrayerColumns(columns, rows) {
     if (columns.some((column) => isPrayerHeading(column.heading))) return detectByHeadings(columns, rows);
-    const { mapping, isCertain } = guessPrayerColumns(columns.filter((column) => isTime(column.sample)));
+    const { mapping, isCertain } = guessPrayerColumns(
+        columns.filter((column) => !column.isSparse && isTime(column.sample)),
+    );
     return { mapping, questions: isCertain ? [] : [createColumnConfirmation()] };
 }

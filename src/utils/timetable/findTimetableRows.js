@@ -138,7 +138,7 @@ function markMisalignedRows({ headings, rows }) {
 
 /**
  * Returns { columns, rows }, without the header rows. A row of times has `hasTimes` and `titles`. The other
- * rows are notes, or days whose times are missing.
+ * rows are notes, or days whose times are missing. A column `isSparse` if most days leave it empty.
  */
 export function findTimetableRows(tableRows) {
     const sideHeadings = tableRows.filter((row) => isTime(row.cells[1] ?? '')).map((row) => row.cells[0]);
@@ -152,7 +152,7 @@ export function findTimetableRows(tableRows) {
     const timeRows = rows.filter((row) => row.hasTimes);
     const omitNotes = (column) => {
         const cells = timeRows.map((row) => row.cells[column.index]).filter(Boolean);
-        return { ...column, cells, sample: cells[0] ?? '' };
+        return { ...column, cells, sample: cells[0] ?? '', isSparse: cells.length < timeRows.length / 2 };
     };
     return { columns: columns.map(omitNotes), rows };
 }

@@ -81,7 +81,7 @@ export function readTimetable(tableRows, { visibleMonth, ...choices }) {
     const timeRows = table.rows.filter((row) => row.hasTimes);
     assertCount('dayCount', timeRows.length, TIMETABLE_MAX_DAYS);
 
-    const dateColumns = detectDateColumns(table.columns, timeRows.length);
+    const dateColumns = detectDateColumns(table.columns);
     const dateIndexes = Object.values(dateColumns.mapping);
     const prayerColumns = detectPrayerColumns(
         table.columns.filter(({ index }) => !dateIndexes.includes(index)),
