@@ -23,6 +23,10 @@ function toMinutes(hours, minutes) {
 
 /** The minutes after midnight as written, or null. "am" is ignored, since spreadsheets add it to a typed 1:15. */
 export function parseTime(cell) {
+    // Most cells need none of the cleaning below, and a year's file has thousands.
+    const plainMatch = SEPARATED_PATTERN.exec(cell);
+    if (plainMatch) return toMinutes(plainMatch[1], plainMatch[2]);
+
     const fullText = toLatinDigits(cell.normalize('NFKC')).toLowerCase();
     const text = fullText.replace(DATE_TIME_PATTERN, '$1').replace(SUFFIX_PATTERN, '');
     if (DAY_FRACTION_PATTERN.test(text))
