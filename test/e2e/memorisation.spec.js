@@ -1,3 +1,4 @@
+import { REFUSED_CALL_PATTERN } from '../support/browser/device.js';
 import { getVerseCell, getVerseRow, openSurah } from '../support/browser/memorisation.js';
 import {
     claimVerses,
@@ -86,6 +87,8 @@ test('an offline claim syncs later, without re-opening a verse returned meanwhil
         returnedVerses: [2],
         comment: 'Again',
     });
+    // The rules deny the first attempt, which still includes the returned verse.
+    student.expectConsoleError(REFUSED_CALL_PATTERN);
 
     await student.setOffline(false);
 
@@ -103,7 +106,7 @@ test('a teacher records the next lesson in five taps, and the student sees it in
     const teacher = await openReviewTab(openDevice, teacherId);
 
     await teacher.getButton('Hear a student').click();
-    await teacher.getButton(/^Maryam Khan Al-Mulk, verses 5–8/).click();
+    await teacher.getButton(/^Maryam Khan Al-Mulk 5–8/).click();
     await getVerseRow(teacher, 6).click();
     await teacher.page.getByRole('radio', { name: 'Excellent' }).click();
     await teacher.getButton('Record and verify').click();

@@ -8,7 +8,6 @@ import {
     setDoc,
     where,
 } from 'firebase/firestore';
-import { buildClaims } from '../../functions/src/domain/memorisation/verseProgress.js';
 import { IN_FILTER_MAX_VALUES } from '../../functions/src/domain/queryDefinition.js';
 import { saveVerseClaim } from '../../src/services/senders/memorisation.js';
 import { MEMBERSHIPS_BY_ACTOR } from '../support/actors.js';

@@ -120,6 +120,11 @@ describe('the text', () => {
         expect(screen.queryAllByText(QURAN_TEXT[0][0])).toHaveLength(expectedCount);
     });
 
+    test('a line cannot break before a pause mark', async () => {
+        await renderStudent('surahs/67/text?fromVerse=13&toVerse=13');
+        expect(screen.getByText(MULK_TEXT[12]).children[0]).toContain('\u00A0\u06D6');
+    });
+
     test('a due passage on Today opens its text', async () => {
         await renderStudent('today');
         await pressText('Al-Mulk, verses 1–12');
@@ -210,6 +215,12 @@ describe('a hearing', () => {
         await pressLabel('Record and verify');
         const [firstCall, secondCall] = listCalls(services);
         expect(secondCall).toEqual(firstCall);
+    });
+
+    test('a pupil with no record is offered a starting record', async () => {
+        await renderTeacher('review/pupils/bilal/hear');
+        await pressText('Starting record');
+        expect(screen.getByText('Whole juz that they know')).toBeOnTheScreen();
     });
 
     test('its teacher can delete it from the diary, after a question', async () => {

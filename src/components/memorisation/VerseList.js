@@ -74,7 +74,7 @@ export default function VerseList({ references, marking, ...listProps }) {
                 )}
                 {showsBasmala && (
                     <>
-                        <SacredText isQuran isCentered tone="secondary">
+                        <SacredText isQuran isCentered tone="secondary" style={styles.basmala}>
                             {quranText.data[0][0]}
                         </SacredText>
                         <Divider />
@@ -106,8 +106,10 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: SPACING.md,
         paddingHorizontal: SPACING.lg,
-        paddingVertical: SPACING.xs,
+        paddingTop: SPACING.xs,
+        paddingBottom: SPACING.md,
     },
     text: { flex: 1 },
+    basmala: { paddingBottom: SPACING.md },
     surahName: { marginTop: SPACING.md },
 });

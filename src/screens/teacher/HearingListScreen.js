@@ -14,7 +14,7 @@ import ClassSummaries from '../../components/memorisation/ClassSummaries';
 import { useClasses } from '../../hooks/useClasses';
 import { useToday } from '../../hooks/useClock';
 import { useSearch } from '../../hooks/useSearch';
-import { describePassage } from '../../utils/memorisation/describePassage';
+import { describePassageBriefly } from '../../utils/memorisation/describePassage';
 import { suggestLesson } from '../../utils/memorisation/nextLesson';
 import { listDuePortions } from '../../utils/memorisation/revision';
 
@@ -31,7 +31,7 @@ function PupilList({ classId, pupils }) {
         return (
             <ListRow
                 title={name}
-                subtitle={lesson ? describePassage(lesson) : t('memorisation.hearing.allVerified')}
+                subtitle={lesson ? describePassageBriefly(lesson) : t('memorisation.hearing.allVerified')}
                 leading={<Avatar name={name} tone={isHeardToday ? 'green' : 'blue'} />}
                 trailing={
                     <Column gap="xs">

@@ -95,6 +95,13 @@ export default function HearingScreen({ route, navigation }) {
                         }
                     />
                 </RowGroup>
+                {Object.keys(summary.surahs).length === 0 && (
+                    <Notice
+                        message={t('memorisation.starting.prompt')}
+                        actionLabel={t('memorisation.starting.title')}
+                        onAction={() => navigation.navigate('StartingRecord', { studentId })}
+                    />
+                )}
                 {isRevision && verified < total && (
                     <Notice
                         tone="amber"

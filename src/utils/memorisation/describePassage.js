@@ -7,8 +7,10 @@ import {
 import i18n from '../../i18n/i18n';
 import { formatList, joinDetails } from '../format';
 
+const formatNumberRange = (first, last) => (first === last ? String(first) : `${first}–${last}`);
+
 export function formatRange({ fromVerse, toVerse }) {
-    return fromVerse === toVerse ? String(fromVerse) : `${fromVerse}–${toVerse}`;
+    return formatNumberRange(fromVerse, toVerse);
 }
 
 /** The i18n values for a set of verses: their `count`, and `verses` such as "1–5, 9". */
@@ -25,26 +27,28 @@ export function describePassage(passage) {
     return describePassages([passage]);
 }
 
+/** For example "Al-Mulk 1–10", or "Al-Mulk" for the whole surah. */
+export function describePassageBriefly({ surah, fromVerse, toVerse }) {
+    const { name, verseCount } = getSurah(surah);
+    if (fromVerse === 1 && toVerse === verseCount) return name;
+    return i18n.t('memorisation.passage.part', { surah: name, verses: formatRange({ fromVerse, toVerse }) });
+}
+
 /** Passages of one surah, or a run of surahs such as "An-Naba to An-Nas". */
 export function describePassages(passages) {
     const [first, last] = [passages[0], passages.at(-1)];
     if (first.surah === last.surah)
         return describeVerses(first.surah, listCoveredVerses(passages, first.surah));
 
-    const describeEnd = ({ surah, fromVerse, toVerse }) => {
-        const { name, verseCount } = getSurah(surah);
-        if (fromVerse === 1 && toVerse === verseCount) return name;
-        return i18n.t('memorisation.passage.part', {
-            surah: name,
-            verses: formatRange({ fromVerse, toVerse }),
-        });
-    };
-    return i18n.t('memorisation.passage.span', { first: describeEnd(first), last: describeEnd(last) });
+    return i18n.t('memorisation.passage.span', {
+        first: describePassageBriefly(first),
+        last: describePassageBriefly(last),
+    });
 }
 
 /** For example "30 verses · Juz 29". */
 export function describeSurahExtent({ number, verseCount }) {
-    const juz = formatRange({ fromVerse: findJuz(number, 1), toVerse: findJuz(number, verseCount) });
+    const juz = formatNumberRange(findJuz(number, 1), findJuz(number, verseCount));
     return joinDetails(
         i18n.t('memorisation.verseCount', { count: verseCount }),
         i18n.t('memorisation.juz', { juz }),

@@ -46,8 +46,10 @@ function findFirstSurah(summary) {
 function getLessonVerseCount(lastLesson) {
     if (!lastLesson) return DEFAULT_VERSE_COUNT;
     const verseCount = Math.min(lastLesson.toVerse - lastLesson.fromVerse + 1, MAX_VERSE_COUNT);
-    const endedSurah = lastLesson.toVerse === getSurah(lastLesson.surah).verseCount;
-    return endedSurah ? Math.max(verseCount, DEFAULT_VERSE_COUNT) : verseCount;
+    // The end of a surah, or a review of a few verses, understates the pupil's pace.
+    const mayBeShort =
+        lastLesson.kind === 'review' || lastLesson.toVerse === getSurah(lastLesson.surah).verseCount;
+    return mayBeShort ? Math.max(verseCount, DEFAULT_VERSE_COUNT) : verseCount;
 }
 
 /** The first run of unverified verses at or after `minVerse`, cut to a lesson's length, or null. */

@@ -54,7 +54,7 @@ function getSearchEntries() {
             ...(ALTERNATIVE_NAMES[surah.number] ?? []),
         ];
         const nameKeys = names.map(toNameKey).flatMap(({ full, bare }) => [full, bare]);
-        return { surah, nameKeys, meaningKey: toSearchKey(surah.meaning) };
+        return { surah, nameKeys, plainKey: toSearchKey(`${surah.name} ${surah.meaning}`) };
     });
     return searchEntries;
 }
@@ -70,7 +70,7 @@ export function searchSurahs(searchText) {
         ({ nameKeys }) => nameKeys.includes(nameKey),
         ({ nameKeys }) => nameKeys.some((key) => key.startsWith(nameKey)),
         ({ nameKeys }) => nameKeys.some((key) => key.includes(nameKey)),
-        ({ meaningKey }) => meaningKey.includes(searchKey),
+        ({ plainKey }) => plainKey.includes(searchKey),
     ];
     const matches = matchers.flatMap((isMatch) => getSearchEntries().filter(isMatch));
     return [...new Set(matches)].map(({ surah }) => surah);

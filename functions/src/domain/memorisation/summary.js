@@ -76,14 +76,14 @@ export function applyQueuedClaim(summary, claim) {
 }
 
 /** Updates one surah's revision schedule and latest lesson from a hearing. */
-export function applyHearing(summary, surah, { passages, grade, verdict, day, heardAt }) {
+export function applyHearing(summary, surah, { kind, passages, grade, verdict, day, heardAt }) {
     const verses = listCoveredVerses(passages, surah);
     let { schedule, lastLesson } = getSurahEntry(summary, surah);
     if (grade)
         schedule = updateSchedule(schedule, verses, (state) => state && getRevisedState(state, grade, day));
     if (verdict) {
         schedule = updateSchedule(schedule, verdict.verifiedVerses, (state) => state ?? getInitialState(day));
-        lastLesson = { fromVerse: verses[0], toVerse: verses.at(-1), heardAt };
+        lastLesson = { kind, fromVerse: verses[0], toVerse: verses.at(-1), heardAt };
     }
     return updateSurahEntry(summary, surah, { schedule, lastLesson, lastHeardDay: day });
 }
