@@ -18,6 +18,6 @@ export const test = baseTest.extend({
                 await page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
             await context.close();
         }
-        expect(problems).toEqual([]);
+        expect(problems, devices.flatMap((device) => device.refusedRequests).join('\n')).toEqual([]);
     },
 });

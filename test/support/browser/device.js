@@ -19,6 +19,7 @@ export const REFUSED_CALL_PATTERN = /responded with a status of 4\d\d/;
 class Device {
     errors = [];
     externalRequests = [];
+    refusedRequests = [];
     expectedErrorPatterns = [BLOCKED_PING_PATTERN];
 
     constructor(context, hasServiceWorker) {
@@ -29,6 +30,12 @@ class Device {
             const isExpected = this.expectedErrorPatterns.some((pattern) => pattern.test(message.text()));
             if (message.type() === 'error' && !isExpected)
                 this.errors.push(`Console error: ${message.text()} ${message.location().url}`);
+        });
+        context.on('response', (response) => {
+            if (response.status() >= 400)
+                this.refusedRequests.push(
+                    `${response.status()} ${response.url()} ${response.request().postData()}`,
+                );
         });
         context.on('request', (request) => {
             if (!LOCAL_URL_PATTERN.test(request.url())) this.externalRequests.push(request);
