@@ -19,8 +19,8 @@ function useDebouncedText(text) {
 
 /**
  * A live list of students or members by name: a data hook's result, with { count, hasMore, showMore }.
- * The limit doubles for each further page, so one listener keeps the whole list current for under twice
- * the reads of cursors.
+ * Each further page doubles the limit: one listener keeps every row current, and all the pages together
+ * cost under twice the last one.
  */
 export function usePeopleDirectory({ group, filter, searchText }) {
     const debouncedText = useDebouncedText(searchText);
@@ -41,6 +41,7 @@ export function usePeopleDirectory({ group, filter, searchText }) {
     function showMore() {
         if (hasMore) setLastPage({ queryHash, limit: limit * 2, previousRecords: result.data });
     }
+    // `matches` may have dropped most of a page.
     if (hasMore && records.length < DIRECTORY_PAGE_SIZE) showMore();
 
     // The server's count would include the records that `matches` drops.

@@ -49,7 +49,7 @@ export const issueCodeSlips = defineAdminCall(
         const invites = await loadPersonalInvites(transaction, schoolClass.studentIds);
         const reusableInvites = invites.filter(({ expiresAt }) => expiresAt - now >= REPRINT_MIN_VALIDITY_MS);
 
-        async function buildSlip({ id: studentId, name }) {
+        async function buildSlip({ id: studentId, name, guardianName }) {
             const fields = {
                 role: 'student',
                 studentId,
@@ -60,7 +60,7 @@ export const issueCodeSlips = defineAdminCall(
             const invite =
                 reusableInvites.find((candidate) => candidate.studentId === studentId) ??
                 (await addInvite(transaction, { ...fields, now }));
-            return { studentId, name, code: invite.id, expiresAt: invite.expiresAt };
+            return { studentId, name, guardianName, code: invite.id, expiresAt: invite.expiresAt };
         }
 
         return { slips: await Promise.all(unheldPupils.map(buildSlip)) };

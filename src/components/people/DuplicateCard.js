@@ -15,6 +15,7 @@ export default function DuplicateCard({ student }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const original = useLiveDocument('students', student.duplicateOfId).data;
+    const holder = useLiveDocument('memberships', student.holderId).data;
     const merging = useMergeStudent(student);
     const dismissal = useCall('dismissDuplicate', { onError: showErrorToast });
     if (!original) return null;
@@ -28,6 +29,11 @@ export default function DuplicateCard({ student }) {
                     onPress={() => navigation.push('StudentDetails', { studentId: original.id })}
                 />
             </RowGroup>
+            {holder && (
+                <AppText variant="caption">
+                    {t('people.duplicates.holderWarning', { name: holder.displayName, email: holder.email })}
+                </AppText>
+            )}
             <ButtonRow>
                 <Button
                     label={t('people.duplicates.dismiss')}

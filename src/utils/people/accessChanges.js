@@ -1,4 +1,14 @@
-const ACCESS_LIST_NAMES = ['studentIds', 'classIds', 'pupilIds', 'audiences'];
+import { canManageClass, canManageStudent, holdsStudent } from '@rehal/functions/domain/people/access';
+
+/** A former pupil is not lost if the login holds them, and an administrator loses no class or pupil. */
+function listLostIds(previous, current) {
+    return [
+        ...previous.studentIds.filter((id) => !holdsStudent(current, id)),
+        ...previous.pupilIds.filter((id) => !canManageStudent(current, id) && !holdsStudent(current, id)),
+        ...previous.classIds.filter((id) => !canManageClass(current, id)),
+        ...previous.audiences.filter((audience) => !current.audiences.includes(audience)),
+    ];
+}
 
 function describeNotice(previous, current) {
     if (!current) return null;
@@ -25,9 +35,7 @@ export function listAccessLosses(previousMemberships, memberships) {
                 institutionId,
                 isEnded: current?.status !== 'active',
                 hasLostAdminRole: previous.role === 'admin' && current?.role !== 'admin',
-                lostIds: ACCESS_LIST_NAMES.flatMap((name) =>
-                    previous[name].filter((id) => !current?.[name].includes(id)),
-                ),
+                lostIds: current ? listLostIds(previous, current) : [],
                 notice: describeNotice(previous, current),
             };
         })

@@ -1,7 +1,7 @@
 import { compareByName, toSearchKey } from '@rehal/functions/domain/text';
 import { getDay } from '@rehal/functions/domain/time';
 import i18n from '../../i18n/i18n';
-import { formatDay, formatList, joinDetails } from '../format';
+import { formatDay, formatList } from '../format';
 import { listClassNames, listPupils } from '../roster';
 
 /** A map of names by id, such as a membership's `studentNames`, as { id, name } records. */
@@ -28,10 +28,10 @@ export function describeStudentClasses(student) {
     return formatList(listClassNames(student)) || i18n.t('people.noClass');
 }
 
-/** The classes that a login teaches and the children that it holds, or else its e-mail address. */
-export function describeMember({ classNames, studentNames, displayName, email }) {
-    const childNames = Object.values(studentNames).filter((name) => name !== displayName);
-    return joinDetails(formatList(Object.values(classNames)), formatList(childNames)) || email;
+/** The classes that staff teach, or the children that a family login holds, or else the e-mail address. */
+export function describeMember({ role, classNames, studentNames, displayName, email }) {
+    const names = listNamedRecords(role === 'student' ? studentNames : classNames).map(({ name }) => name);
+    return formatList(names.filter((name) => name !== displayName)) || email;
 }
 
 export function describeExpiry({ expiresAt }, timezone) {

@@ -1,4 +1,4 @@
-export const DEFAULT_LATE_AFTER_MIN = 10;
+const DEFAULT_LATE_AFTER_MIN = 10;
 
 export function buildMembership({ institutionId, userId, email, displayName, role, now }) {
     return { id: userId, institutionId, userId, email, displayName, role, status: 'active', joinedAt: now };
