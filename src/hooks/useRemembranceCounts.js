@@ -37,6 +37,5 @@ export function useRemembranceCounts() {
         countCompleted: (items) => items.filter((item) => getState(item).isCompleted).length,
         incrementCount: (item) => updateCount(item, (count) => count + 1),
         setCount: (item, count) => updateCount(item, () => count),
-        resetCounts: (items) => items.forEach((item) => updateCount(item, () => 0)),
     };
 }

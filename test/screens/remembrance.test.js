@@ -1,7 +1,7 @@
 import { addDays, MINUTE_MS, SECOND_MS } from '@rehal/functions/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ADVANCE_DELAY_MS } from '../../src/components/remembrance/ItemCounter';
 import { useReadingPreferencesStore } from '../../src/context/readingPreferencesStore';
+import { ADVANCE_DELAY_MS } from '../../src/hooks/useItemCounter';
 import { findItem, listItems } from '../../src/utils/remembrance/catalogue';
 import { LONG_SYNC_DELAY_MS, SHORT_SYNC_DELAY_MS } from '../../src/utils/remembrance/localCounts';
 import { MIDNIGHTS } from '../support/midnights';
@@ -127,6 +127,15 @@ describe('the counter', () => {
         expect(getButton('Count, 0 of 3')).toBeOnTheScreen();
         await pressButton('Back');
         expect(screen.getByText(`${items.length} of ${items.length} done today`)).toBeOnTheScreen();
+    });
+
+    test('the last after-prayer item offers another round in place', async () => {
+        const items = listItems('after-prayer');
+        const counts = Object.fromEntries(items.slice(0, -1).map(({ id, target }) => [id, target]));
+        await renderCounter(items.at(-1).id, buildStoredCounts({ counts }));
+        await tapCounter(1);
+        await pressButton('Go round again');
+        expect(screen.getByText(`1 of ${items.length}`)).toBeOnTheScreen();
     });
 
     test('the transliteration can be hidden', async () => {

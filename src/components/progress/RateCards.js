@@ -1,4 +1,5 @@
 import { getAttendanceRate } from '@rehal/functions/domain/attendance/statuses';
+import { getCompletionRate } from '@rehal/functions/domain/reports/report';
 import { useTranslation } from 'react-i18next';
 import Row from '../common/Row';
 import RateCard from './RateCard';
@@ -20,7 +21,7 @@ export default function RateCards({ totals, onOpenAttendance }) {
             <RateCard
                 title={t('progress.tasksDone')}
                 detail={describeShare(tasksApproved, tasksAssigned)}
-                rate={tasksAssigned > 0 ? tasksApproved / tasksAssigned : null}
+                rate={getCompletionRate({ tasksAssigned, tasksApproved })}
                 tone="blue"
             />
         </Row>

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { useRemembranceCounts } from '../../hooks/useRemembranceCounts';
 import { CATEGORIES, listItems } from '../../utils/remembrance/catalogue';
+import FocusedUpdates from '../common/FocusedUpdates';
 import RowGroup from '../common/RowGroup';
 import SectionHeader from '../common/SectionHeader';
 import CategoryRow from './CategoryRow';
 import CurrentCategoryCard from './CurrentCategoryCard';
 
-/** Stays mounted under the counter and renders on every tap, so its rows are memoised. */
 export default function CategoryList({ currentCategory }) {
     const { t } = useTranslation();
     const { countCompleted, isBelowTarget } = useRemembranceCounts();
     const currentItems = listItems(currentCategory);
     return (
-        <>
+        <FocusedUpdates>
             <SectionHeader title={t('remembrance.now')} />
             <CurrentCategoryCard
                 category={currentCategory}
@@ -29,6 +29,6 @@ export default function CategoryList({ currentCategory }) {
                     />
                 ))}
             </RowGroup>
-        </>
+        </FocusedUpdates>
     );
 }

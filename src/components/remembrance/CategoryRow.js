@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../theme/useTheme';
 import { listItems } from '../../utils/remembrance/catalogue';
@@ -9,7 +8,7 @@ import ListRow from '../common/ListRow';
 import ProgressRing from '../common/ProgressRing';
 import { CATEGORY_STYLES } from './categoryStyles';
 
-export default memo(function CategoryRow({ category, completedCount }) {
+export default function CategoryRow({ category, completedCount }) {
     const { t } = useTranslation();
     const { tones } = useTheme();
     const navigation = useNavigation();
@@ -28,4 +27,4 @@ export default memo(function CategoryRow({ category, completedCount }) {
             onPress={() => navigation.navigate('RemembranceCategory', { category })}
         />
     );
-});
+}

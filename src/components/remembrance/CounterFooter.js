@@ -1,5 +1,8 @@
-import Repeat from 'lucide-react-native/icons/repeat';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/theme';
 import { isRepeatable, listItems } from '../../utils/remembrance/catalogue';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -7,24 +10,29 @@ import Column from '../common/Column';
 import { BackIcon, ForwardIcon } from '../common/directionalIcons';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
+import RestartButton from './RestartButton';
 
 /** `isFinished` says whether every item of the category is at its target. */
-export default function CounterFooter({ item, isFinished, onShowItem, onRestart, onDone }) {
+export default memo(function CounterFooter({ item, isFinished }) {
     const { t } = useTranslation();
+    const navigation = useNavigation();
     const items = listItems(item.category);
     const index = items.indexOf(item);
+    const getStepProps = (otherItem) => ({
+        disabled: !otherItem,
+        onPress: () => navigation.setParams({ itemId: otherItem.id }),
+    });
     const finishButton = isRepeatable(item.category) ? (
-        <Button label={t('remembrance.restart')} icon={Repeat} isCompact onPress={onRestart} />
+        <RestartButton items={items} isCompact />
     ) : (
-        <Button label={t('remembrance.counter.finish')} isCompact onPress={onDone} />
+        <Button label={t('remembrance.counter.finish')} isCompact onPress={navigation.goBack} />
     );
     return (
-        <Row gap="sm">
+        <Row gap="sm" style={styles.footer}>
             <IconButton
                 icon={BackIcon}
                 label={t('remembrance.counter.previous')}
-                disabled={index === 0}
-                onPress={() => onShowItem(items[index - 1])}
+                {...getStepProps(items[index - 1])}
             />
             <Column isFlexible>
                 {isFinished ? (
@@ -38,9 +46,12 @@ export default function CounterFooter({ item, isFinished, onShowItem, onRestart,
             <IconButton
                 icon={ForwardIcon}
                 label={t('remembrance.counter.next')}
-                disabled={index === items.length - 1}
-                onPress={() => onShowItem(items[index + 1])}
+                {...getStepProps(items[index + 1])}
             />
         </Row>
     );
-}
+});
+
+const styles = StyleSheet.create({
+    footer: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
+});

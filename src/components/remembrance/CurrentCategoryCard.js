@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/theme';
@@ -16,7 +15,7 @@ import ProgressBar from '../common/ProgressBar';
 import { CATEGORY_STYLES } from './categoryStyles';
 
 /** `nextItemId` is the first item below its target, if any. */
-export default memo(function CurrentCategoryCard({ category, completedCount, nextItemId }) {
+export default function CurrentCategoryCard({ category, completedCount, nextItemId }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const itemCount = listItems(category).length;
@@ -50,7 +49,7 @@ export default memo(function CurrentCategoryCard({ category, completedCount, nex
             </Column>
         </Card>
     );
-});
+}
 
 const styles = StyleSheet.create({
     card: { paddingTop: SPACING.xs },

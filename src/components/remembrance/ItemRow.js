@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/theme';
@@ -17,7 +16,7 @@ function getStatusTone(count, isCompleted) {
     return count > 0 ? 'blue' : undefined;
 }
 
-export default memo(function ItemRow({ item, count, isCompleted }) {
+export default function ItemRow({ item, count, isCompleted }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const tone = getStatusTone(count, isCompleted);
@@ -50,7 +49,7 @@ export default memo(function ItemRow({ item, count, isCompleted }) {
             </AppText>
         </Card>
     );
-});
+}
 
 const styles = StyleSheet.create({
     card: { gap: 0, paddingVertical: SPACING.md },

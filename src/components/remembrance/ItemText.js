@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TEXT_SCALES, useReadingPreferencesStore } from '../../context/readingPreferencesStore';
 import { SPACING, TYPOGRAPHY } from '../../theme/theme';
@@ -11,7 +11,7 @@ const SHORT_PHRASE_MAX_LENGTH = 30;
 const ARABIC_SIZES = { shortPhrase: 40, passage: 26 };
 
 /** The item's text, in a card that shrinks and scrolls so that the counter stays on screen. */
-export default memo(function ItemText({ item }) {
+export default function ItemText({ item }) {
     const { textSize, showsTransliteration } = useReadingPreferencesStore();
     const scrollRef = useRef(null);
     const scale = TEXT_SCALES[textSize];
@@ -50,7 +50,7 @@ export default memo(function ItemText({ item }) {
             </ScrollView>
         </Card>
     );
-});
+}
 
 const styles = StyleSheet.create({
     card: { flexShrink: 1, overflow: 'hidden', marginHorizontal: SPACING.gutter },

@@ -1,6 +1,5 @@
 import { countCurrentStreak } from '@rehal/functions/domain/progress/days';
 import Flame from 'lucide-react-native/icons/flame';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useViewer } from '../../context/ViewerContext';
@@ -8,7 +7,7 @@ import { useToday } from '../../hooks/useClock';
 import { useProgress } from '../../hooks/useProgress';
 import Pill from '../common/Pill';
 
-export default memo(function StreakPill() {
+export default function StreakPill() {
     const { t } = useTranslation();
     const today = useToday();
     const progress = useProgress(useViewer().studentId).data;
@@ -19,4 +18,4 @@ export default memo(function StreakPill() {
             <Pill icon={Flame} tone="gold" label={t('remembrance.streak', { count })} />
         </View>
     );
-});
+}

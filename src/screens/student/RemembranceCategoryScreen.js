@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import ButtonRow from '../../components/common/ButtonRow';
 import CardList from '../../components/common/CardList';
+import FocusedUpdates from '../../components/common/FocusedUpdates';
 import NoMatches from '../../components/common/NoMatches';
 import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import ItemRow from '../../components/remembrance/ItemRow';
+import RestartButton from '../../components/remembrance/RestartButton';
 import { useRemembranceCounts } from '../../hooks/useRemembranceCounts';
 import { useSearch } from '../../hooks/useSearch';
 import { isRepeatable, listItems } from '../../utils/remembrance/catalogue';
@@ -29,17 +31,10 @@ export default function RemembranceCategoryScreen({ navigation, route }) {
     const canRestart = hasStarted && isRepeatable(category);
     const openCounter = (item) => navigation.navigate('RemembranceCounter', { itemId: item.id });
 
-    function restartRound() {
-        counts.resetCounts(items);
-        openCounter(items[0]);
-    }
-
     const footer =
         nextItem || canRestart ? (
             <ButtonRow>
-                {canRestart && (
-                    <Button label={t('remembrance.restart')} variant="secondary" onPress={restartRound} />
-                )}
+                {canRestart && <RestartButton items={items} variant="secondary" />}
                 {nextItem && (
                     <Button
                         label={t(hasStarted ? 'remembrance.continue' : 'remembrance.start')}
@@ -51,22 +46,26 @@ export default function RemembranceCategoryScreen({ navigation, route }) {
             <Notice tone="green" icon={Check} message={t('remembrance.finished')} />
         );
     return (
-        <Screen
-            title={t(`remembrance.categories.${category}`)}
-            subtitle={t('remembrance.doneToday', { completedCount, itemCount: items.length })}
-            isScrollable={false}
-            showsOfflineNotice={false}
-            footer={footer}
-        >
-            <CardList
-                items={search.matches}
-                isGrouped={false}
-                header={
-                    search.isSearchable && <SearchField label={t('common.search')} {...search.fieldProps} />
-                }
-                empty={<NoMatches />}
-                renderRow={(item) => <ItemRow item={item} {...counts.getState(item)} />}
-            />
-        </Screen>
+        <FocusedUpdates>
+            <Screen
+                title={t(`remembrance.categories.${category}`)}
+                subtitle={t('remembrance.doneToday', { completedCount, itemCount: items.length })}
+                isScrollable={false}
+                showsOfflineNotice={false}
+                footer={footer}
+            >
+                <CardList
+                    items={search.matches}
+                    isGrouped={false}
+                    header={
+                        search.isSearchable && (
+                            <SearchField label={t('common.search')} {...search.fieldProps} />
+                        )
+                    }
+                    empty={<NoMatches />}
+                    renderRow={(item) => <ItemRow item={item} {...counts.getState(item)} />}
+                />
+            </Screen>
+        </FocusedUpdates>
     );
 }
