@@ -1,7 +1,7 @@
 import { allAnnouncements, announcementsByAudiences } from '@rehal/functions/domain/announcements/queries';
 import { EVERYONE_AUDIENCE, getClassAudience } from '@rehal/functions/domain/people/access';
 import { DAY_MS } from '@rehal/functions/domain/time';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useViewer } from '../context/ViewerContext';
 import { splitByAudiences } from '../utils/notifications/audiences';
@@ -10,6 +10,7 @@ import { useDeviceRecord } from './useDeviceRecord';
 import { useFetchedData, useInvalidateFetchedData } from './useFetchedData';
 import { useLiveDocument, useLiveSources } from './useLiveData';
 import { useNoticeFeed } from './useNoticeFeed';
+import { usePageLimit, useRetainedData } from './usePaging';
 
 const PAGE_SIZE = allAnnouncements.limit;
 const LATEST_COUNT = 3;
@@ -43,13 +44,12 @@ function useAnnouncementSources(limit) {
 
 /** The viewer's announcements, live and newest first. `showMore` is null once the list is complete. */
 export function useAnnouncements() {
-    const [{ limit, previousAnnouncements }, setPaging] = useState({ limit: PAGE_SIZE });
+    const { limit, showMore } = usePageLimit(PAGE_SIZE);
     const sources = useAnnouncementSources(limit);
-    const result = useLiveSources(sources ?? [], selectNewestFirst);
+    const result = useRetainedData(useLiveSources(sources ?? [], selectNewestFirst), sources?.length);
     const announcements = sources ? result.data?.slice(0, limit) : undefined;
-    const showMore = () => setPaging({ limit: limit + PAGE_SIZE, previousAnnouncements: announcements });
     return {
-        result: { ...result, data: announcements ?? previousAnnouncements },
+        result: { ...result, data: announcements },
         showMore: announcements?.length === limit ? showMore : null,
     };
 }

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@rehal/functions/domain/time';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useAccount } from '../context/AccountContext';
@@ -5,7 +6,6 @@ import { useIsForeground, useIsOnline } from '../context/deviceStore';
 import { deliverNotifications } from '../context/notificationDelivery';
 import { updateNotificationState, useNotificationStore } from '../context/notificationStore';
 import { useServices } from '../context/ServicesContext';
-import { HOUR_MS } from '@rehal/functions/domain/time';
 
 // Start-up changes several parts of the store in quick succession.
 const DELIVERY_DELAY_MS = 100;

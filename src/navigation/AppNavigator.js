@@ -3,7 +3,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ErrorBoundary from '../components/common/ErrorBoundary';
-import { useNavigationTargetStore } from '../context/navigationTargetStore';
 import { useViewer } from '../context/ViewerContext';
 import { useTheme } from '../theme/useTheme';
 import { buildLinking, getRoutes } from './routeTable';
@@ -26,11 +25,6 @@ function buildNavigationTheme({ isDark, colors }) {
     };
 }
 
-/** After a tap has switched viewer, the URL still names the previous viewer's screen, and must not be restored. */
-function getInitialState() {
-    return useNavigationTargetStore.getState().target ? { routes: [{ name: 'Tabs' }] } : undefined;
-}
-
 export default function AppNavigator() {
     const { t } = useTranslation();
     const { view } = useViewer();
@@ -39,13 +33,11 @@ export default function AppNavigator() {
     const linking = useMemo(() => buildLinking(routes), [routes]);
     const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
     const navigationRef = useNavigationContainerRef();
-    const [initialState] = useState(getInitialState);
     const [isReady, setIsReady] = useState(false);
     useNotificationTaps(isReady ? navigationRef : null);
     return (
         <NavigationContainer
             ref={navigationRef}
-            initialState={initialState}
             onReady={() => setIsReady(true)}
             linking={linking}
             theme={navigationTheme}

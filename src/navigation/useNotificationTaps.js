@@ -1,11 +1,10 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
-import { selectViewer } from '../context/authStore';
 import { clearTarget, openTarget, useNavigationTargetStore } from '../context/navigationTargetStore';
 import { useServices } from '../context/ServicesContext';
 import { useViewer } from '../context/ViewerContext';
-import { useViewers } from '../hooks/useViewers';
+import { useSwitchViewer, useViewers } from '../hooks/useViewers';
 import { getRoutes } from './routeTable';
 
 function openRoute(navigation, view, { name, params = {} }) {
@@ -25,6 +24,7 @@ export function useNotificationTaps(navigation) {
     const { pushGateway } = useServices();
     const viewer = useViewer();
     const viewers = useViewers().data?.viewers;
+    const switchViewer = useSwitchViewer();
     const target = useNavigationTargetStore((state) => state.target);
 
     useEffect(() => pushGateway.onReceive(openTarget), [pushGateway]);
@@ -34,10 +34,10 @@ export function useNotificationTaps(navigation) {
         const targetViewer = [viewer, ...viewers].find(({ key }) => target.viewerKeys.includes(key));
         if (targetViewer && targetViewer !== viewer) {
             // The switch mounts a new navigator, which finds the target still pending.
-            selectViewer(targetViewer.key);
+            switchViewer(targetViewer.key);
             return;
         }
         clearTarget();
         if (targetViewer) openRoute(navigation, viewer.view, target.route);
-    }, [target, navigation, viewer, viewers]);
+    }, [target, navigation, viewer, viewers, switchViewer]);
 }

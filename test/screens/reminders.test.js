@@ -107,6 +107,18 @@ describe('a due reminder', () => {
         expect(pushGateway.listPending()).toEqual([]);
     });
 
+    test('is cancelled when the work is submitted offline', async () => {
+        const { pushGateway } = await renderNotifyingApp({
+            path: 'my-tasks/task-a',
+            records: { assignments: [buildDueAssignment()] },
+        });
+        expect(pushGateway.listPending()).toHaveLength(2);
+        await setDeviceState({ isOnline: false });
+        fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+        await waitForDelivery();
+        expect(pushGateway.listPending()).toEqual([]);
+    });
+
     test('is shown once when both the phone and the server send it', async () => {
         const assignment = buildDueAssignment({ dueAt: NOW + HOUR_MS + MINUTE_MS });
         const { pushGateway, setRecords } = await renderNotifyingApp({
@@ -128,6 +140,13 @@ describe('a due reminder', () => {
         await setRecords({ notices: [buildServerNotice(assignment)] });
         expect(listTitles(pushGateway.shownNotifications)).toEqual(expectedTitles);
     });
+});
+
+test('a remembrance reminder opens its category', async () => {
+    const { pushGateway } = await renderNotifyingApp({ preferences: { remEvening: '18:00' } });
+    await act(async () => pushGateway.tapNotification(pushGateway.listPending()[0]));
+    await waitForDelivery();
+    expect(screen.getByRole('heading', { name: 'Evening' })).toBeOnTheScreen();
 });
 
 describe('Notification settings', () => {

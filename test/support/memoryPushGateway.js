@@ -1,3 +1,6 @@
+// setTimeout fires at once for a longer delay.
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+
 /**
  * The PushGateway in memory. Its reminders fire on the test's timers.
  * `permission` is its initial status, and `promptAnswer` is the status after a prompt.
@@ -18,6 +21,15 @@ export function createMemoryPushGateway({ permission = 'denied', promptAnswer = 
         gateway.trayNotifications.push(notification);
     }
 
+    function showWhenDue(notification) {
+        const delayMs = Math.min(notification.at - Date.now(), MAX_TIMER_DELAY_MS);
+        if (delayMs <= 0) return showNotification(notification);
+        pendingById.set(notification.id, {
+            notification,
+            timer: setTimeout(showWhenDue, delayMs, notification),
+        });
+    }
+
     const gateway = {
         permission,
         promptCount: 0,
@@ -36,20 +48,8 @@ export function createMemoryPushGateway({ permission = 'denied', promptAnswer = 
 
         async schedule(notification) {
             removePending(notification.id);
-            if (notification.at === null) return showNotification(notification);
-            const timer = setTimeout(checkClock, 0);
-            pendingById.set(notification.id, { notification, timer });
-
-            // setTimeout fires at once for a delay of 2^31 ms or more.
-            function checkClock() {
-                const remainingMs = notification.at - Date.now();
-                if (remainingMs <= 0) showNotification(notification);
-                else
-                    pendingById.get(notification.id).timer = setTimeout(
-                        checkClock,
-                        Math.min(remainingMs, 2 ** 30),
-                    );
-            }
+            if (notification.at === null) showNotification(notification);
+            else showWhenDue(notification);
         },
 
         async cancel(id) {

@@ -1,24 +1,27 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import Award from 'lucide-react-native/icons/award';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { openTarget } from '../../context/navigationTargetStore';
 import { useViewer } from '../../context/ViewerContext';
 import { useToday } from '../../hooks/useClock';
+import { SPACING } from '../../theme/theme';
 import { describeNotice } from '../../utils/notifications/describeNotice';
 import { formatSentTime } from '../../utils/notifications/formatSentTime';
+import AppText from '../common/AppText';
+import Column from '../common/Column';
 import IconTile from '../common/IconTile';
-import ListRow from '../common/ListRow';
 import Pill from '../common/Pill';
+import Row from '../common/Row';
+import Touchable from '../common/Touchable';
 
 const DUE_TILE = { icon: AlarmClock, tone: 'amber' };
 const DEFAULT_TILE = { icon: Bell, tone: 'blue' };
 const TILES_BY_ROUTE_NAME = {
     Announcement: { icon: Megaphone, tone: 'violet' },
-    Progress: { icon: Award, tone: 'gold' },
     Surah: { icon: BookOpen, tone: 'green' },
     TaskDetail: { icon: ListChecks, tone: 'blue' },
 };
@@ -30,12 +33,33 @@ export default function NoticeRow({ notice, isNew }) {
     const { title, body } = describeNotice(notice);
     const tile = notice.kind === 'due' ? DUE_TILE : (TILES_BY_ROUTE_NAME[notice.route.name] ?? DEFAULT_TILE);
     return (
-        <ListRow
-            title={title}
-            subtitle={`${body}\n${formatSentTime(notice.createdAt, timezone, today)}`}
-            leading={<IconTile {...tile} />}
-            trailing={isNew ? <Pill label={t('notifications.new')} tone="blue" /> : undefined}
+        <Touchable
             onPress={() => openTarget({ viewerKeys: [viewerKey], route: notice.route })}
-        />
+            style={styles.row}
+        >
+            <IconTile {...tile} />
+            <Column gap="xs" isFlexible>
+                <AppText variant="label" numberOfLines={2}>
+                    {title}
+                </AppText>
+                <AppText variant="caption" tone="primary" numberOfLines={2}>
+                    {body}
+                </AppText>
+                <Row gap="sm" isWrapping>
+                    <AppText variant="caption">{formatSentTime(notice.createdAt, timezone, today)}</AppText>
+                    {isNew && <Pill label={t('notifications.new')} tone="blue" />}
+                </Row>
+            </Column>
+        </Touchable>
     );
 }
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        gap: SPACING.md,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: SPACING.md,
+    },
+});

@@ -2,10 +2,12 @@
 // { audiences, cursor, notices, announcementsVersion }. `cursor` is the greatest `updatedAt` that it has seen.
 import { indexById } from '@rehal/functions/domain/arrays';
 import { noticesChangedAfter } from '@rehal/functions/domain/notifications/queries';
+import { DAY_MS } from '@rehal/functions/domain/time';
 import { listStudentAudiences, splitByAudiences } from './audiences';
 
 export const FEED_MAX_LENGTH = noticesChangedAfter.limit;
 
+const LISTED_MAX_AGE_MS = 30 * DAY_MS;
 const EMPTY_FEED = { audiences: [], cursor: 0, notices: [], announcementsVersion: 0 };
 
 const getUpdatedAt = (notice) => notice.updatedAt;
@@ -53,6 +55,9 @@ export function listStudentNotices(feed, student, now) {
     const audiences = listStudentAudiences(student);
     return feed.notices
         .filter((notice) => audiences.includes(notice.audience))
-        .filter((notice) => !notice.isCancelled && (notice.expiresAt ?? Infinity) > now)
+        .filter(
+            (notice) =>
+                !notice.isCancelled && (notice.expiresAt ?? notice.createdAt + LISTED_MAX_AGE_MS) > now,
+        )
         .sort((first, second) => second.createdAt - first.createdAt);
 }

@@ -1,15 +1,10 @@
-import { canApplyStudentUpdate, isOpen } from '@rehal/functions/domain/tasks/assignments';
+import { isOpen } from '@rehal/functions/domain/tasks/assignments';
+import { applyAssignmentItems } from '../tasks/localAssignments';
 
-/** The open, dated assignments that no outbox item submits, with only the fields that reminders need. */
+/** The dated assignments that are still open after `outboxItems`, without their long texts. */
 export function listRemindableAssignments(assignments, outboxItems) {
-    const isSubmitted = (assignment) =>
-        outboxItems.some(
-            ({ payload }) =>
-                payload.assignmentId === assignment.id &&
-                payload.status === 'submitted' &&
-                canApplyStudentUpdate(assignment, payload),
-        );
-    return assignments
-        .filter((assignment) => assignment.dueAt && isOpen(assignment) && !isSubmitted(assignment))
+    const updateItems = outboxItems.filter((item) => item.type === 'updateAssignment');
+    return applyAssignmentItems(assignments, updateItems)
+        .filter((assignment) => assignment.dueAt && isOpen(assignment))
         .map(({ description, note, feedback, ...assignment }) => assignment);
 }
