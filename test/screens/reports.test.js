@@ -59,7 +59,7 @@ describe('Reports', () => {
         const assignment = { id: 'task-a_bilal', classId: 'class-a', day: '2027-01-05', status: 'submitted' };
         await renderScreen({ records: { assignments: [assignment] } });
         await pressByRole('radio', 'Tasks');
-        expect(screen.getByText('1 of 4 approved · 1 submitted')).toBeOnTheScreen();
+        expect(screen.getByText('1 of 4 approved\n1 submitted')).toBeOnTheScreen();
     });
 
     test('an administrator sees classes side by side', async () => {

@@ -64,7 +64,7 @@ export default function TodayCard({ attendance: { todayCounts, trend, trendRate 
         <FigureCard
             figure={formatPercent(rate)}
             tone={getRateTone(rate, institution)}
-            title={rate === null ? emptyTitle : t('dashboard.hereToday')}
+            title={rate === null && takenCount === 0 ? emptyTitle : t('dashboard.hereToday')}
             subtitle={joinDetails(
                 rate !== null &&
                     t('dashboard.attended', {

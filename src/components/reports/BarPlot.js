@@ -3,12 +3,11 @@ import { BarChart } from 'react-native-gifted-charts';
 import { FONTS } from '../../theme/theme';
 import { useStyles, useTheme } from '../../theme/useTheme';
 import { formatPercent } from '../../utils/format';
-import { AXIS_SECTION_COUNT, getAxisMaximum, getBarLayout } from '../../utils/reports/chartData';
+import { AXIS_SECTION_COUNT, getAxisMaximum, Y_AXIS_WIDTH } from '../../utils/reports/chartData';
 import { isTimeGrouping } from '../../utils/reports/reportRows';
 import AppText from '../common/AppText';
 
 const RATE_AXIS_MAXIMUM = 100;
-const Y_AXIS_WIDTH = 40;
 const LABEL_LINE_HEIGHT = 16;
 const ZERO_BAR_HEIGHT = 3;
 const GAP_ITEM = { value: 0, frontColor: 'transparent' };
@@ -25,11 +24,9 @@ function PlotLabel({ text, width, lineCount = 1 }) {
 }
 
 /** Draws listBars' result. It is the only module that imports the chart library, and is loaded on demand. */
-export default function BarPlot({ bars, isRate, grouping, width, height }) {
+export default function BarPlot({ bars, layout, isRate, grouping, height }) {
     const styles = useStyles(createStyles);
     const { colors, tones } = useTheme();
-    const plotWidth = width - Y_AXIS_WIDTH;
-    const layout = getBarLayout({ barCount: bars.length, plotWidth, grouping });
     const axisMaximum = isRate ? RATE_AXIS_MAXIMUM : getAxisMaximum(bars.map((bar) => bar.value));
 
     function toChartItem({ label, value, tone }, index) {
@@ -56,14 +53,14 @@ export default function BarPlot({ bars, isRate, grouping, width, height }) {
     return (
         <BarChart
             data={[leadingSpacer, ...bars.map(toChartItem)]}
-            width={plotWidth}
+            width={layout.plotWidth}
             height={height}
             barWidth={layout.barWidth}
             spacing={layout.spacing}
             initialSpacing={0}
             endSpacing={layout.spacing / 2}
-            rulesLength={plotWidth}
-            xAxisLength={plotWidth}
+            rulesLength={layout.plotWidth}
+            xAxisLength={layout.plotWidth}
             barBorderTopLeftRadius={4}
             barBorderTopRightRadius={4}
             maxValue={axisMaximum}

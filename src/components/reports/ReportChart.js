@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useViewer } from '../../context/ViewerContext';
 import { useIsWide } from '../../hooks/useIsWide';
 import { joinDetails } from '../../utils/format';
-import { listBars } from '../../utils/reports/chartData';
+import { getBarLayout, listBars, Y_AXIS_WIDTH } from '../../utils/reports/chartData';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import ErrorNotice from '../common/ErrorNotice';
@@ -36,6 +36,7 @@ function ReportChart({ rows, range, metric, grouping }) {
     const BarPlot = plotModule.data?.default;
 
     const bars = listBars({ rows, metric, grouping, range, attentionPercent });
+    const layout = getBarLayout({ barCount: bars.length, plotWidth: width - Y_AXIS_WIDTH, grouping });
     const yAxisTitle = joinDetails(
         t(`reports.columns.${metric.mainColumn.key}`),
         bars.some((bar) => bar.tone !== metric.tone) && t('reports.chart.lowBars', { attentionPercent }),
@@ -43,9 +44,11 @@ function ReportChart({ rows, range, metric, grouping }) {
     const xAxisTitle = joinDetails(
         t(`reports.chart.axes.${grouping}`, { count: rows.length }),
         bars.length < rows.length && t('reports.chart.truncated', { shownCount: bars.length }),
+        layout.isScrollable && t('reports.chart.scrollHint'),
     );
     // A screen that is covered by another has no width.
-    const updateWidth = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
+    const updateWidth = ({ nativeEvent }) =>
+        nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width);
 
     return (
         <Column gap="xs">
@@ -64,6 +67,7 @@ function ReportChart({ rows, range, metric, grouping }) {
                     <BarPlot
                         key={grouping}
                         bars={bars}
+                        layout={layout}
                         isRate={metric.mainColumn.isRate}
                         grouping={grouping}
                         width={width}

@@ -1,7 +1,7 @@
 import { getCompletionRate } from '@rehal/functions/domain/reports/report';
 import { useTranslation } from 'react-i18next';
 import { useSubmittedCount } from '../../hooks/useReport';
-import { formatPercent, joinDetails } from '../../utils/format';
+import { formatPercent } from '../../utils/format';
 import { describeTaskTotals } from '../../utils/reports/describeTotals';
 import AttendanceRateCard from '../attendance/AttendanceRateCard';
 import FigureCard from '../common/FigureCard';
@@ -14,15 +14,16 @@ function TaskSummary({ report, children }) {
     const { t } = useTranslation();
     const submittedCount = useSubmittedCount(report);
     const rate = getCompletionRate(report.totals);
+    const subtitleLines = [
+        describeTaskTotals(report.totals),
+        submittedCount > 0 && t('reports.summary.submitted', { count: submittedCount }),
+    ];
     return (
         <FigureCard
             figure={formatPercent(rate)}
             tone={rate ? 'green' : 'grey'}
             title={t('reports.summary.completion')}
-            subtitle={joinDetails(
-                describeTaskTotals(report.totals),
-                submittedCount > 0 && t('reports.summary.submitted', { count: submittedCount }),
-            )}
+            subtitle={subtitleLines.filter(Boolean).join('\n')}
             segments={[
                 { fraction: rate, tone: 'green' },
                 { fraction: rate === null ? 0 : submittedCount / report.totals.tasksAssigned, tone: 'amber' },

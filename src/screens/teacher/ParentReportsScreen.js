@@ -1,3 +1,4 @@
+import { getAttendanceRate } from '@rehal/functions/domain/attendance/statuses';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +18,7 @@ import { combineResults } from '../../hooks/useLiveData';
 import { usePeriod } from '../../hooks/usePeriod';
 import { usePupil, useStudentReports } from '../../hooks/useStudentReports';
 import i18n from '../../i18n/i18n';
-import { joinDetails } from '../../utils/format';
-import { describeAttendanceTotals } from '../../utils/reports/describeTotals';
+import { formatPercent, joinDetails } from '../../utils/format';
 import { formatRange } from '../../utils/reports/formatRange';
 import { renderParentReports } from '../../utils/reports/parentReport';
 import { listPupils } from '../../utils/roster';
@@ -41,8 +41,11 @@ function listScopes({ student, allClasses }) {
 
 function PageRow({ report: { name, totals } }) {
     const { t } = useTranslation();
+    const rate = getAttendanceRate(totals);
     const subtitle = joinDetails(
-        describeAttendanceTotals(totals),
+        rate === null
+            ? t('reports.empty.attendance')
+            : t('reports.parents.attendanceRate', { rate: formatPercent(rate) }),
         totals.tasksAssigned > 0 &&
             t('reports.parents.taskCount', {
                 tasksApproved: totals.tasksApproved,

@@ -6,6 +6,7 @@ import { isLowAttendance } from './metrics';
 import { getRowTitle, isTimeGrouping } from './reportRows';
 
 export const AXIS_SECTION_COUNT = 4;
+export const Y_AXIS_WIDTH = 40;
 
 const MAX_NAMED_BAR_COUNT = 60;
 const MAX_BAR_WIDTH = 40;
@@ -52,6 +53,7 @@ export function getBarLayout({ barCount, plotWidth, grouping }) {
     // A label is centred on its bar, so it would be clipped on this many bars at each end.
     const edgeCount = Math.ceil((labelWidth / slotWidth - 1) / 2);
     return {
+        plotWidth,
         barWidth,
         spacing: slotWidth - barWidth,
         labelWidth,
