@@ -90,7 +90,13 @@ export default function ClassScreen({ route, navigation }) {
             {() => (
                 <CardList
                     items={search.matches}
-                    renderRow={({ name }) => <ListRow title={name} leading={<Avatar name={name} />} />}
+                    renderRow={({ id, name }) => (
+                        <ListRow
+                            title={name}
+                            leading={<Avatar name={name} />}
+                            onPress={() => navigation.navigate('Student', { studentId: id })}
+                        />
+                    )}
                     header={renderHeader()}
                     empty={empty}
                 />
