@@ -13,6 +13,7 @@ export async function writeServiceWorker(siteDirectory) {
         maximumFileSizeToCacheInBytes: MAX_FILE_BYTES,
         dontCacheBustURLsMatching: /[0-9a-f]{32}/,
         navigateFallback: '/index.html',
+        importScripts: ['notificationClick.js'],
         clientsClaim: true,
         inlineWorkboxRuntime: true,
         sourcemap: false,

@@ -14,6 +14,12 @@ const ICONS = [
         size: 1024,
         stylesheet: '#background { display: none } svg { scale: 0.68 }',
     },
+    {
+        fileName: 'notification-icon.png',
+        size: 96,
+        stylesheet:
+            '#background { display: none } #stand { filter: brightness(0) invert(1); scale: 1.4; transform-origin: center }',
+    },
     { fileName: 'splash-icon.png', size: 512 },
     { fileName: 'mark.png', size: 216 },
     { fileName: 'favicon.png', size: 48 },
