@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, previewPastedLines } from './support/imports';
+import { previewPastedLines } from './support/imports';
+import { pressButton, pressByRole } from './support/interactions';
 import { CLASS_ID } from './support/records';
 import { renderApp } from './support/renderApp';
 
@@ -25,13 +26,13 @@ test('a bad row is named by line and cause', async () => {
 test('a likely duplicate is added only when ticked', async () => {
     await previewRoster(['Name,Class', 'Yusuf Ali,Fiqh']);
     expect(screen.getByRole('button', { name: 'Nobody new to add' })).toBeDisabled();
-    await pressControl(/Yusuf Ali/, 'checkbox');
+    await pressByRole('checkbox', /Yusuf Ali/);
     expect(screen.getByRole('button', { name: 'Add 1 pupil' })).toBeEnabled();
 });
 
 test('pupils without a class join the class that the import was opened from', async () => {
     const importRoster = await previewRoster(['Aisha Noor'], `import-pupils?classId=${CLASS_ID}`);
-    await pressControl('Add 1 pupil');
+    await pressButton('Add 1 pupil');
     expect(importRoster.mock.calls[0][0].students).toMatchObject([
         { name: 'Aisha Noor', classNames: ['Hifz 2'] },
     ]);
@@ -40,7 +41,7 @@ test('pupils without a class join the class that the import was opened from', as
 test('a retry after a failure sends the same ids', async () => {
     const importRoster = await previewRoster(['Aisha Noor']);
     importRoster.mockRejectedValueOnce({ code: 'unavailable' });
-    await pressControl('Add 1 pupil');
-    await pressControl('Add 1 pupil');
+    await pressButton('Add 1 pupil');
+    await pressButton('Add 1 pupil');
     expect(importRoster.mock.calls[1]).toEqual(importRoster.mock.calls[0]);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { WINTER_TIMES } from '../support/timetable';
-import { pressControl, previewPastedLines } from './support/imports';
+import { previewPastedLines } from './support/imports';
+import { pressButton, pressByRole } from './support/interactions';
 import { BASE_RECORDS, TODAY } from './support/records';
 import { advanceTime, answerDialog, renderApp } from './support/renderApp';
 
@@ -69,18 +70,28 @@ describe('the Hijri date', () => {
 
     test('is shifted by choosing today’s date', async () => {
         const { setHijriShift } = await renderAdmin('prayer-times');
-        await pressControl('Hijri date');
-        await pressControl(/28 Rajab/, 'radio');
-        await pressControl('Save');
+        await pressButton('Hijri date');
+        await pressByRole('radio', /28 Rajab/);
+        await pressButton('Save');
         expect(setHijriShift).toHaveBeenCalledWith(expect.objectContaining({ hijriShiftDays: -1 }));
     });
+});
+
+test.each([
+    ['2027-01-14', ['Prayer times run out after Thursday 14 January']],
+    ['2027-01-15', []],
+])('with times until %s, the Dashboard warns %j', async (lastDay, expected) => {
+    const timetableRanges = [{ firstDay: TODAY, lastDay }];
+    const institution = { ...BASE_RECORDS['/institutions'][0], timetableLastDay: lastDay, timetableRanges };
+    await renderApp({ userId: 'admin', records: { '/institutions': [institution] } });
+    expect(screen.queryAllByText(/run out/).map((element) => element.props.children)).toEqual(expected);
 });
 
 describe('the month view', () => {
     test('an empty day starts from the day before', async () => {
         const { savePrayerTimes } = await renderAdmin('prayer-times');
-        await pressControl('Friday 8 January, Add times');
-        await pressControl('Save');
+        await pressButton('Friday 8 January, Add times');
+        await pressButton('Save');
         expect(savePrayerTimes).toHaveBeenCalledWith(
             expect.objectContaining({ days: { '2027-01-08': WINTER_TIMES } }),
         );
@@ -88,8 +99,8 @@ describe('the month view', () => {
 
     test('a day is cleared only after confirmation', async () => {
         const { savePrayerTimes } = await renderAdmin('prayer-times');
-        await pressControl(/^Thursday 7 January/);
-        await pressControl('Clear day');
+        await pressButton(/^Thursday 7 January/);
+        await pressButton('Clear day');
         expect(savePrayerTimes).not.toHaveBeenCalled();
         await answerDialog(true);
         expect(savePrayerTimes).toHaveBeenCalledWith(expect.objectContaining({ days: { [TODAY]: null } }));
@@ -117,7 +128,7 @@ describe('the import preview', () => {
             '8,6:25,12:12,1:52,4:12,5:49',
             '9,6:25,12:12,,4:12,5:49',
         ]);
-        await pressControl('Save 1 day');
+        await pressButton('Save 1 day');
         expect(savePrayerTimes).toHaveBeenCalledWith(
             expect.objectContaining({ days: { '2027-01-08': WINTER_TIMES } }),
         );
@@ -130,7 +141,7 @@ describe('the import preview', () => {
             '8,6:25,12:12,1:52,2:25,4:12,5:49',
         ]);
         expect(screen.getByRole('button', { name: 'Answer the question above first' })).toBeDisabled();
-        await pressControl('Asr 2 · 2:25');
+        await pressButton('Asr 2 · 2:25');
         expect(screen.getByRole('button', { name: 'Save 1 day' })).toBeEnabled();
     });
 
@@ -138,7 +149,7 @@ describe('the import preview', () => {
         await renderAdmin('import-prayer-times');
         await previewPastedLines([HEADER]);
         expect(screen.getByText(/^No prayer times were found/)).toBeOnTheScreen();
-        await pressControl('Change');
+        await pressButton('Change');
         expect(screen.getByLabelText('Pasted cells')).toHaveDisplayValue(HEADER);
     });
 });

@@ -1,4 +1,3 @@
-import { addMonths } from '@rehal/functions/domain/time';
 import { mergeMonthRecords } from '@rehal/functions/domain/timetable/prayers';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -6,13 +5,12 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import ButtonRow from '../../components/common/ButtonRow';
 import Card from '../../components/common/Card';
 import DataBoundary from '../../components/common/DataBoundary';
-import { BackIcon, ForwardIcon } from '../../components/common/directionalIcons';
 import IconButton from '../../components/common/IconButton';
+import MonthSwitcher from '../../components/common/MonthSwitcher';
 import Screen from '../../components/common/Screen';
 import HijriSheet from '../../components/timetable/HijriSheet';
 import MonthTable from '../../components/timetable/MonthTable';
@@ -28,7 +26,6 @@ export default function TimetableScreen({ navigation }) {
     const month = useVisibleMonth();
     const result = useLiveDocuments('prayerTimes', [month]);
     const [isEditingHijri, setIsEditingHijri] = useState(false);
-    const changeMonth = (monthCount) => navigation.setParams({ month: addMonths(month, monthCount) });
     const openImport = (source) => navigation.navigate('TimetableImport', { month, source });
 
     return (
@@ -62,21 +59,10 @@ export default function TimetableScreen({ navigation }) {
                 </ButtonRow>
             }
         >
-            <Card isPadded={false} style={styles.monthBar}>
-                <IconButton
-                    icon={BackIcon}
-                    variant="plain"
-                    label={t('common.previousMonth')}
-                    onPress={() => changeMonth(-1)}
-                />
-                <AppText variant="label" isCentered style={styles.monthTitle}>
-                    {formatMonth(month)}
-                </AppText>
-                <IconButton
-                    icon={ForwardIcon}
-                    variant="plain"
-                    label={t('common.nextMonth')}
-                    onPress={() => changeMonth(1)}
+            <Card isPadded={false} style={styles.monthCard}>
+                <MonthSwitcher
+                    month={month}
+                    onMonthChange={(value) => navigation.setParams({ month: value })}
                 />
             </Card>
             <DataBoundary result={result} hasGutter>
@@ -90,6 +76,5 @@ export default function TimetableScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    monthBar: { flexDirection: 'row', alignItems: 'center', marginHorizontal: SPACING.gutter },
-    monthTitle: { flex: 1 },
+    monthCard: { marginHorizontal: SPACING.gutter },
 });

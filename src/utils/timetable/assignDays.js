@@ -1,15 +1,16 @@
-import { addDays, getWeekday } from '@rehal/functions/domain/time';
+import { addDays, countDaysBetween, getWeekday } from '@rehal/functions/domain/time';
 import { countFilledCells, isMajority, listTopScoring } from '../imports/cells.js';
 import { createMessage, createQuestion } from '../imports/messages.js';
 import { listDateWords, listWeekdays } from './calendarNames.js';
 import { completeDates, inferFirstMonth } from './completeDates.js';
 import { countConsecutiveDates } from './detectDateColumns.js';
-import { isHijriHeading, isTimeHeading } from './headings.js';
+import { isDateHeading, isHijriHeading, isTimeHeading } from './headings.js';
 import { DATE_ORDERS, parseDateCells, parseMonth, parseTitle } from './parseDate.js';
 import { isTime } from './parseTime.js';
 
 const HIJRI_MONTH_MAX_DAYS = 30;
 const MIN_DAY_ROW_CELL_COUNT = 3;
+const ACCEPT_DATES_OPTION = { value: true, reason: 'timetable.questions.acceptDates' };
 
 export function isRealDay(day) {
     return !Number.isNaN(Date.parse(day)) && addDays(day, 0) === day;
@@ -83,7 +84,8 @@ function omitAssumedStart(partsList) {
 }
 
 /** Rows numbered from 1 under a title such as "Ramadan 1448" count the days of that month. */
-function countsHijriDays(partsList, rows) {
+function countsHijriDays(partsList, { columns, rows }) {
+    if (columns.some(({ heading }) => isHijriHeading(heading))) return false;
     const dates = partsList.filter(Boolean);
     const isNumberedFromOne = dates.every((parts, index) => parts.month === null && parts.date === index + 1);
     return (
@@ -114,11 +116,19 @@ function listWeekdayQuestions(datedRows, columns) {
     const row = findWeekdayMismatch(datedRows, columns);
     if (!row) return [];
     const message = createMessage('timetable.questions.weekday', { day: row.day }, row);
-    return [
-        createQuestion('areWeekdaysIgnored', message, [
-            { value: true, reason: 'timetable.questions.ignoreWeekdays' },
-        ]),
-    ];
+    return [createQuestion('areWeekdaysIgnored', message, [ACCEPT_DATES_OPTION])];
+}
+
+/** Partial dates that jump about may be something else, such as the ranges "1-5" and "6-10". */
+function listGapQuestions(datedRows) {
+    const days = datedRows.map(({ day }) => day).filter((day) => day && isRealDay(day));
+    if (
+        days.length < 3 ||
+        !isMajority(days.slice(1), (day, index) => Math.abs(countDaysBetween(days[index], day)) > 1)
+    )
+        return [];
+    const message = createMessage('timetable.questions.scatteredDates', { day: days[0] });
+    return [createQuestion('areGapsConfirmed', message, [ACCEPT_DATES_OPTION])];
 }
 
 function assignConsecutiveDays({ columns, rows }, visibleMonth, choices) {
@@ -132,7 +142,8 @@ function assignConsecutiveDays({ columns, rows }, visibleMonth, choices) {
         .filter(isDayRow)
         .map((row, index) => ({ ...row, day: addDays(firstDay, index), weekdays: [] }));
     const hasUnreadDates = columns.some(
-        ({ heading, sample }) => !isTimeHeading(heading) && !isTime(sample) && /\p{N}/u.test(sample),
+        ({ heading, sample }) =>
+            !isTimeHeading(heading) && (isDateHeading(heading) || !isTime(sample)) && /\p{N}/u.test(sample),
     );
     const needsFirstDay = hasUnreadDates && !choices.firstDay;
     return {
@@ -172,11 +183,16 @@ export function assignDays(table, mapping, visibleMonth, choices) {
         .filter((row) => row.day !== null || isDayRow(row));
     if (rowParts.find(Boolean)?.year) return { rows: datedRows, start: {}, questions };
 
-    const hijriQuestions = countsHijriDays(rowParts, rows) ? [createHijriQuestion(mapping.date)] : [];
+    const hijriQuestions = countsHijriDays(rowParts, table) ? [createHijriQuestion(mapping.date)] : [];
     return {
         // A perpetual timetable lists 29 February for the years that have one.
         rows: datedRows.filter(({ day }) => !day?.endsWith('-02-29') || isRealDay(day)),
         start: { firstMonth, hasMonths: rowParts.some((parts) => parts?.month) },
-        questions: [...questions, ...hijriQuestions, ...listWeekdayQuestions(datedRows, columns)],
+        questions: [
+            ...questions,
+            ...hijriQuestions,
+            ...listGapQuestions(datedRows),
+            ...listWeekdayQuestions(datedRows, columns),
+        ],
     };
 }

@@ -9,6 +9,7 @@ const MONTH_NAMES = [
     'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre',
     'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre',
     'januar februar mart april maj juni juli august septembar oktobar novembar decembar',
+    'январь/января февраль/февраля март/марта апрель/апреля май/мая июнь/июня июль/июля август/августа сентябрь/сентября октябрь/октября ноябрь/ноября декабрь/декабря',
     'ocak şubat mart nisan mayıs haziran temmuz ağustos eylül ekim kasım aralık',
     'januari februari mac/maret april mei jun julai ogos/agustus/agt september oktober november disember/desember',
     'يناير/جانفي فبراير/فيفري مارس أبريل/أفريل مايو/ماي يونيو/جوان يوليو/يوليوز/جويلية أغسطس/غشت/أوت سبتمبر/شتنبر أكتوبر نوفمبر/نونبر ديسمبر/دجنبر',

@@ -2,7 +2,7 @@ import { isMajority, listTopScoring } from '../imports/cells.js';
 import { createMessage, createQuestion } from '../imports/messages.js';
 import { listDateWords } from './calendarNames.js';
 import { getHeadingTags, isHijriHeading, isMonthHeading, isTimeHeading } from './headings.js';
-import { DATE_ORDERS, parseDateCells, parseMonth } from './parseDate.js';
+import { DATE_ORDERS, parseDateCells } from './parseDate.js';
 
 const SAMPLE_CELL_COUNT = 40;
 
@@ -37,12 +37,21 @@ function toCandidate(column) {
     };
 }
 
-function isMonthColumn({ heading, cells }) {
-    const isMonthName = (cell) =>
-        listDateWords(cell).length === 1 && /\p{L}/u.test(cell) && parseMonth(cell) !== null;
-    const tags = getHeadingTags(heading);
+/** Unlike day numbers, month numbers mostly repeat from one row to the next. */
+function holdsMonthNumbers(cells) {
     return (
-        (tags.has('month') && tags.size === 1) || isMajority(cells.slice(0, SAMPLE_CELL_COUNT), isMonthName)
+        cells.every((cell) => /^(0?[1-9]|1[0-2])$/.test(cell)) &&
+        isMajority(cells, (cell, index) => cell === cells[index - 1])
+    );
+}
+
+function isMonthColumn({ heading, cells }) {
+    const isMonthName = (cell) => listDateWords(cell).length === 1 && isMonthHeading(cell);
+    const tags = getHeadingTags(heading);
+    if (tags.has('month') && tags.size === 1) return true;
+    return (
+        isMajority(cells.slice(0, SAMPLE_CELL_COUNT), isMonthName) ||
+        (heading === '' && holdsMonthNumbers(cells))
     );
 }
 

@@ -6,7 +6,7 @@ import { getPrayerRelation, isPrayerHeading } from './headings.js';
 import { isTime, parsePrayerMinutes } from './parseTime.js';
 import { areRoundedTimes } from './timetableWarnings.js';
 
-const RELATION_RANKS = { start: 3, named: 2, substitute: 1, congregation: 1 };
+const RELATION_RANKS = { start: 4, named: 3, shared: 2, substitute: 1, congregation: 1 };
 
 // Two columns that never differ by more than this are one time, rounded differently.
 const ROUNDING_MAX_MINUTES = 1;

@@ -16,12 +16,12 @@ const getTag = createTagger({
         cisha عشاء ইশা এশা иша`,
     // These mean Fajr only in a timetable that has no column of that name, as in Turkey.
     fajrSubstitute: 'sabah imsak imsaku sehri sahri sehar sahur suhur suhoor sahoor إمساك سحور سحری',
-    noon: 'noon midday',
+    noon: 'noon midday zawal زوال',
     sunset: 'sunset iftar iftari berbuka sonnenuntergang coucher غروب إفطار',
     asrMethod: 'hanafi shafi shafii mithl mithal',
     otherTime: `sunrise sunup rise shuruq shuruk shurooq shurook shorooq shorouk shourouk shoroeq shouruq chourouk
-        chourouq syuruk terbit güneş lindja izlazak sonnenaufgang zonsopgang zonsopkomst lever ishraq duha dhuha zawal
-        midnight tahajjud qiyam kıble شروق طلوع ضحى زوال`,
+        chourouq syuruk terbit güneş lindja izlazak sonnenaufgang zonsopgang zonsopkomst lever ishraq duha dhuha
+        midnight tahajjud qiyam kıble شروق طلوع ضحى`,
     extraPrayer: 'jumuah jumua jumah juma jumat taraweeh tarawih جمعة تراويح',
     start: 'begins begin beginning start starts début بداية',
     adhan: 'adhan athan azan adzan ezan أذان',
@@ -67,6 +67,7 @@ function hasAnyTag(heading, tags) {
 export const isPrayerHeading = (heading) => hasAnyTag(heading, PRAYERS);
 export const isTimeHeading = (heading) => hasAnyTag(heading, TIME_TAGS);
 export const isQualifierHeading = (heading) => hasAnyTag(heading, QUALIFIER_TAGS);
+export const isDateHeading = (heading) => hasAnyTag(heading, ['date', 'day']);
 export const isHijriHeading = (heading) => hasAnyTag(heading, ['hijri', 'ramadan']);
 export const isMonthHeading = (heading) => getMonthNumber(listDateWords(heading)[0]) !== null;
 
@@ -80,8 +81,8 @@ export function getHeadingKey(heading) {
 }
 
 /**
- * How a heading relates to `prayer`: 'start' ("Fajr begins"), 'named' ("Fajr"), 'substitute' ("Sunset" for
- * Maghrib), 'congregation', or null if it does not.
+ * How a heading relates to `prayer`: 'start' ("Maghrib begins"), 'named' ("Maghrib"), 'shared'
+ * ("Iftar/Maghrib"), 'substitute' ("Sunset"), 'congregation', or null if it does not.
  */
 export function getPrayerRelation(heading, prayer) {
     const tags = getHeadingTags(heading);
@@ -91,6 +92,7 @@ export function getPrayerRelation(heading, prayer) {
     if (!isNamed && !isSubstitute) return null;
     if (tags.has('otherTime') || (tags.has('end') && !isSubstitute)) return null;
     if (tags.has('congregation')) return 'congregation';
-    if (!isNamed || isSubstitute || tags.has('extraPrayer')) return 'substitute';
+    if (!isNamed) return 'substitute';
+    if (isSubstitute || tags.has('extraPrayer')) return 'shared';
     return tags.has('start') ? 'start' : 'named';
 }

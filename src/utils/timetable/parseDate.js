@@ -12,15 +12,24 @@ const TRAILING_TIME_PATTERN = /[T ]\d{1,2}:\d\d[\d:.+-]*Z?( ?[AP]M)?$/i;
 const FILLER_WORDS = new Set(['st', 'nd', 'rd', 'th', 'er', 'of', 'de', 'م']);
 const TIMESTAMP_TITLE_PATTERN = /export|generat|print|updat|creat|download|issued/i;
 
-/** The year is checked so that a Hijri date is never taken for a Gregorian one. */
+// The two-digit years from 40 are Hijri: 47 is 1447.
+const GREGORIAN_YEAR_PATTERN = /^(199\d|20\d\d|[0-3]\d)$/;
+
 function buildParts(yearText, month, date) {
-    const year = yearText === undefined ? null : Number(yearText.length === 2 ? `20${yearText}` : yearText);
-    const isValid =
-        (year === null || (year >= 1990 && year < 2100)) &&
-        (month === null || (month >= 1 && month <= 12)) &&
-        date >= 1 &&
-        date <= 31;
+    if (yearText !== undefined && !GREGORIAN_YEAR_PATTERN.test(yearText)) return null;
+    const year = yearText === undefined ? null : Number(yearText.padStart(4, '20'));
+    const isValid = (month === null || (month >= 1 && month <= 12)) && date >= 1 && date <= 31;
     return isValid ? { year, month: month === null ? null : Number(month), date: Number(date) } : null;
+}
+
+/** Drops a time of day and a note in brackets, and spells out 20270131 and a spreadsheet's serial number. */
+function cleanDateText(cell) {
+    const text = toLatinDigits(cell)
+        .replace(/\([^(]*\)$/, '')
+        .replace(TRAILING_TIME_PATTERN, '')
+        .replace(/^(\d+)\.0$/, '$1')
+        .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3');
+    return EXCEL_SERIAL_PATTERN.test(text) ? addDays(EXCEL_EPOCH_DAY, Number(text)) : text;
 }
 
 function parseNumbers(numbers, dateOrder) {
@@ -39,12 +48,8 @@ function parseNumbersWithMonth(numbers, month) {
 
 /** Date parts, or null. With `hasMonthNames` false, "mar" is the French Tuesday and not March. */
 export function parseDate(cell, { dateOrder = 'dayFirst', hasMonthNames = true } = {}) {
-    const text = toLatinDigits(cell)
-        .replace(TRAILING_TIME_PATTERN, '')
-        .replace(/^(\d+)\.0$/, '$1');
-    const words = listDateWords(
-        EXCEL_SERIAL_PATTERN.test(text) ? addDays(EXCEL_EPOCH_DAY, Number(text)) : text,
-    );
+    const text = cleanDateText(cell);
+    const words = listDateWords(text);
     const numbers = words.filter(isNumber);
     if (numbers.length === 0 || numbers.length > 3 || text.includes(':')) return null;
 

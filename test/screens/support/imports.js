@@ -1,14 +1,8 @@
 import '../../jest/setupTextDecoding';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates } from './renderApp';
-
-export async function pressControl(name, role = 'button') {
-    fireEvent.press(screen.getByRole(role, { name }));
-    await flushUpdates();
-}
+import { pressButton, pressByRole, typeText } from './interactions';
 
 export async function previewPastedLines(lines) {
-    await pressControl('Paste', 'radio');
-    fireEvent.changeText(screen.getByLabelText('Pasted cells'), lines.join('\n'));
-    await pressControl('Preview');
+    await pressByRole('radio', 'Paste');
+    await typeText('Pasted cells', lines.join('\n'));
+    await pressButton('Preview');
 }

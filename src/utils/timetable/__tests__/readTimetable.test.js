@@ -45,6 +45,8 @@ describe('dates', () => {
         ],
         ['the French Tuesday', ['lun 1', 'mar 2', 'mer 3'], ['2027-02-01', '2027-02-02', '2027-02-03']],
         ['the leap day of a perpetual timetable', ['28', '29', '1'], ['2027-02-28', '2027-03-01']],
+        ['digits alone', ['20270301'], ['2027-03-01']],
+        ['a Hijri date in brackets', ['1 Mar 2027 (22 Ramadan)'], ['2027-03-01']],
         ['newest first', ['2027-03-02', '2027-03-01'], ['2027-03-01', '2027-03-02']],
         ['a repeated row', ['2027-03-01', '2027-03-01'], ['2027-03-01']],
     ])('handles %s', (name, dates, expected) => {
@@ -55,6 +57,14 @@ describe('dates', () => {
 
     test('a file without dates begins in the visible month', () => {
         expect(listDays(readLines([TIMES, TIMES]))).toEqual(['2027-02-01', '2027-02-02']);
+    });
+
+    test('month and day columns need no headings', () => {
+        expect(listDays(readLines([1, 2, 3].map((date) => `6,${date},${TIMES}`)))[0]).toBe('2027-06-01');
+    });
+
+    test('numbered rows beside a Hijri column are ordinary dates', () => {
+        expect(readLines([`Hijri,${HEADER}`, `24 Shaban,1,${TIMES}`]).questions).toEqual([]);
     });
 
     test('a title names the month of numbered rows', () => {
@@ -119,6 +129,14 @@ describe('times', () => {
         expect(readLines([HEADER, `1,1:40,1:11,5:36,9:37,${isha}`]).days[0].times.isha).toBe('00:10');
     });
 
+    test('a heading that names two things is still the prayer’s start', () => {
+        const reading = readLines([
+            'Date,Suhoor/Fajr,Zawal/Zuhr,Asr,Maghrib/Iftar,Isha,Fajr Iqamah',
+            `1,${TIMES},6:00`,
+        ]);
+        expect(reading).toMatchObject({ questions: [], mapping: { fajr: 1, dhuhr: 2, maghrib: 4 } });
+    });
+
     test('a later header may respell a prayer', () => {
         expect(
             readLines([HEADER, `1,${TIMES}`, HEADER.replace('Dhuhr', 'Zuhr'), `2,${TIMES}`]).days,
@@ -166,6 +184,9 @@ describe('questions', () => {
         ['a congregation time alone', [`${HEADER} Jamaat`, `1,${TIMES}`], 'isha'],
         ['a missing column', ['Date,Fajr,Dhuhr,Asr,Maghrib', '1,5:09,12:18,3:02,5:40'], 'isha'],
         ['one ambiguous date', [HEADER, `03/04/2027,${TIMES}`], 'dateOrder'],
+        ['Hijri dates with two-digit years', [HEADER, `21/09/48,${TIMES}`], 'firstDay'],
+        ['dates that look like times', [HEADER, `0801,${TIMES}`], 'firstDay'],
+        ['ranges of days', [HEADER, `1-5,${TIMES}`, `6-10,${TIMES}`, `11-15,${TIMES}`], 'areGapsConfirmed'],
         ['Hijri dates alone', [HEADER, `1 Ramadan 1448,${TIMES}`], 'firstDay'],
         ['rows numbered under a Hijri title', ['Ramadan 1448', HEADER, `1,${TIMES}`], 'date'],
         [
