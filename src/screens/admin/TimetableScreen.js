@@ -18,7 +18,7 @@ import { useViewer } from '../../context/ViewerContext';
 import { useLiveDocuments } from '../../hooks/useLiveData';
 import { useVisibleMonth } from '../../hooks/useTimetable';
 import { SPACING } from '../../theme/theme';
-import { formatDay, formatMonth } from '../../utils/format';
+import { formatDay } from '../../utils/format';
 
 export default function TimetableScreen({ navigation }) {
     const { t } = useTranslation();

@@ -29,8 +29,12 @@ function listDifferences(first, second) {
     });
 }
 
-const compareByTime = (first, second) =>
-    listDifferences(first, second).reduce((sum, difference) => sum + difference, 0);
+/** The median difference, so that one mistyped day cannot make a column the earlier one. */
+function compareByTime(first, second) {
+    const differences = listDifferences(first, second).sort((one, other) => one - other);
+    return differences[Math.floor(differences.length / 2)];
+}
+
 const areEquivalent = (first, second) =>
     listDifferences(first, second).every((difference) => Math.abs(difference) <= ROUNDING_MAX_MINUTES);
 
@@ -54,7 +58,8 @@ function listBestCandidates(columns, rows, prayer) {
 /** Each option's sample comes from the first row in which the columns differ. */
 function listOptions(candidates, rows) {
     const differences = listDifferences(candidates.at(-1), candidates[0]);
-    const { cells } = rows.find((row, index) => differences[index] > ROUNDING_MAX_MINUTES) ?? rows[0];
+    const { cells } =
+        rows.find((row, index) => Math.abs(differences[index]) > ROUNDING_MAX_MINUTES) ?? rows[0];
     return candidates.map(({ column }) => ({
         value: column.index,
         column: { ...column, sample: cells[column.index] },
