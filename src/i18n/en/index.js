@@ -9,6 +9,7 @@ import memorisation from './memorisation.json';
 import notifications from './notifications.json';
 import paths from './paths.json';
 import people from './people.json';
+import privacy from './privacy.json';
 import profile from './profile.json';
 import progress from './progress.json';
 import remembrance from './remembrance.json';
@@ -31,6 +32,7 @@ export default {
     notifications,
     paths,
     people,
+    privacy,
     profile,
     progress,
     remembrance,

@@ -1,6 +1,7 @@
 import { ROLES } from '@rehal/functions/domain/people/access';
 import Sun from 'lucide-react-native/icons/sun';
 import User from 'lucide-react-native/icons/user';
+import PrivacyScreen from '../../screens/common/PrivacyScreen';
 import ProfileScreen from '../../screens/common/ProfileScreen';
 import TodayScreen from '../../screens/student/TodayScreen';
 
@@ -21,4 +22,5 @@ export default [
         icon: User,
         labelKey: 'profile.title',
     },
+    { name: 'Privacy', path: 'privacy', component: PrivacyScreen, views: ROLES },
 ];

@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -70,6 +71,12 @@ export default function ProfileScreen({ navigation }) {
                     subtitle={t('profile.joinHint')}
                     leading={<IconTile icon={UserPlus} />}
                     onPress={() => navigation.navigate('Join')}
+                />
+                <ListRow
+                    title={t('privacy.title')}
+                    subtitle={t('privacy.hint')}
+                    leading={<IconTile icon={ShieldCheck} />}
+                    onPress={() => navigation.navigate('Privacy')}
                 />
             </RowGroup>
             <ProfileNotificationLinks />

@@ -8,6 +8,7 @@ import EmptyState from '../../components/common/EmptyState';
 import ScreenFrame from '../../components/common/ScreenFrame';
 import SubmitFooter from '../../components/common/SubmitFooter';
 import JoinOrCreateFields from '../../components/people/JoinOrCreateFields';
+import PrivacyButton from '../../components/privacy/PrivacyButton';
 import AccountButtons from '../../components/profile/AccountButtons';
 import { selectViewer, useAuthStore } from '../../context/authStore';
 import { useJoinOrCreate } from '../../hooks/useJoinOrCreate';
@@ -38,6 +39,7 @@ function Welcome() {
                 </AppText>
             </Column>
             <JoinOrCreateFields setup={setup} />
+            <PrivacyButton />
             <AccountButtons signOutVariant="plain" />
         </ScreenFrame>
     );
