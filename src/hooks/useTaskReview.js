@@ -1,30 +1,33 @@
-import { indexById } from '@rehal/functions/domain/arrays';
+import { indexById, listUnique } from '@rehal/functions/domain/arrays';
 import { assignmentsByStatus } from '@rehal/functions/domain/tasks/queries';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../context/feedbackStore';
 import { useServices } from '../context/ServicesContext';
 import { useCall } from './useCall';
 import { useClasses } from './useClasses';
+import { useConfirmedCall } from './useConfirmedCall';
 import { combineResults, useLiveStaffQuery } from './useLiveData';
 import { usePageLimit, useRetainedData } from './usePaging';
+import { usePupilNames } from './usePupilNames';
 import { useRecountTasks } from './useTaskLists';
 
 const QUEUE_PAGE_SIZE = 50;
 
 /** Adds `name` and `className` to each record of a data hook's result, from its `studentId` and `classId`. */
 export function useWithPupilNames(recordsResult) {
-    const { t } = useTranslation();
+    const names = usePupilNames(listUnique((recordsResult.data ?? []).map(({ studentId }) => studentId)));
     const result = combineResults({
         records: recordsResult,
+        names,
         classes: useClasses({ includesArchived: true }),
     });
     if (!result.data) return result;
     const classesById = indexById(result.data.classes);
-    const roster = Object.assign({}, ...result.data.classes.map((schoolClass) => schoolClass.roster));
-    const data = result.data.records.map((record) => {
-        const name = roster[record.studentId]?.name ?? t('tasks.review.formerPupil');
-        return { ...record, name, className: classesById.get(record.classId)?.name };
-    });
+    const data = result.data.records.map((record) => ({
+        ...record,
+        name: names.data.get(record.studentId),
+        className: classesById.get(record.classId)?.name,
+    }));
     return { ...result, data };
 }
 
@@ -37,46 +40,42 @@ export function useTaskReviewQueue() {
     return { ...result, data, hasMore: data?.length >= limit, showMore };
 }
 
-/** A review call as a useCall action that recounts the lists and calls `onSuccess` with its input. */
-function useReviewCall(name, { onSuccess, onError }) {
-    const call = useCall(name, { onError });
+/** Wraps a call's action, to recount the lists and call `onSuccess` with the input when it succeeds. */
+function useReviewAction(action, onSuccess) {
     const recountTasks = useRecountTasks();
 
-    async function run(input) {
-        if (!(await call.run(input))) return false;
+    async function run(input, ...otherArguments) {
+        if (!(await action.run(input, ...otherArguments))) return false;
         recountTasks();
-        onSuccess(input);
+        onSuccess?.(input);
         return true;
     }
 
-    return { ...call, run };
+    return { ...action, run };
 }
 
-export function useRevocation({ onError } = {}) {
-    const { t } = useTranslation();
-    return useReviewCall('revokeApproval', {
-        onSuccess: () => showToast(t('tasks.review.revoked')),
-        onError,
-    });
+export function useRevocation() {
+    return useReviewAction(useConfirmedCall('revokeApproval', { textKey: 'tasks.revoke' }));
 }
 
 export function useReturn() {
     const { t } = useTranslation();
-    return useReviewCall('returnAssignment', { onSuccess: () => showToast(t('tasks.review.returned')) });
+    return useReviewAction(useCall('returnAssignment'), () => showToast(t('tasks.review.returned')));
 }
 
 export function useApproval() {
     const { t } = useTranslation();
     const { haptics } = useServices();
-    const revocation = useRevocation({ onError: showErrorToast });
+    const undoCall = useCall('revokeApproval', { onError: showErrorToast });
+    const undo = useReviewAction(undoCall, () => showToast(t('tasks.revoke.done')));
 
     function offerUndo({ assignmentIds }) {
         haptics.playHaptic('success');
         showToast(t('tasks.review.approved', { count: assignmentIds.length }), {
             actionLabel: t('common.undo'),
-            onAction: () => revocation.run({ assignmentIds }),
+            onAction: () => undo.run({ assignmentIds }),
         });
     }
 
-    return useReviewCall('approveAssignment', { onSuccess: offerUndo });
+    return useReviewAction(useCall('approveAssignment'), offerUndo);
 }

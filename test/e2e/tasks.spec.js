@@ -1,4 +1,9 @@
-import { listNotifications, recordNotifications, tapNotification } from '../support/browser/notifications.js';
+import {
+    listNotifications,
+    recordNotifications,
+    tapNotification,
+    waitForNoticeFeed,
+} from '../support/browser/notifications.js';
 import { createClassroom } from '../support/school.js';
 import { createTask, getAssignment, returnTask, submitTask } from '../support/tasks.js';
 import { expect, test } from './fixtures.js';
@@ -17,6 +22,12 @@ async function openTasksTab(openDevice, { teacherId }) {
     return teacher;
 }
 
+async function openNotifiedStudent(openDevice, { maryam }) {
+    const student = await openDevice({ userId: maryam.userId, prepareContext: recordNotifications });
+    await waitForNoticeFeed(student.page);
+    return student;
+}
+
 async function expectPoints(student, points) {
     await student.openTab('Progress');
     await expect(student.page.getByTestId('points-total')).toHaveText(String(points));
@@ -32,10 +43,7 @@ test('acceptance check 7: a class task due tomorrow appears on Today and notifie
     openDevice,
 }) => {
     const classroom = await createPupilPair();
-    const student = await openDevice({
-        userId: classroom.maryam.userId,
-        prepareContext: recordNotifications,
-    });
+    const student = await openNotifiedStudent(openDevice, classroom);
     await expect(student.getText('No tasks yet')).toBeVisible();
     const teacher = await openTasksTab(openDevice, classroom);
 
@@ -74,10 +82,7 @@ test('returned work shows its feedback, and can be submitted again', async ({ op
     const classroom = await createPupilPair();
     await createTask(classroom);
     const teacher = await openDevice({ userId: classroom.teacherId, path: '/task-review' });
-    const student = await openDevice({
-        userId: classroom.maryam.userId,
-        prepareContext: recordNotifications,
-    });
+    const student = await openNotifiedStudent(openDevice, classroom);
     await student.getButton(TASK_CARD).click();
     await student.getButton('Mark as started').click();
     await student.getField(NOTE_LABEL).fill('I found twelve');

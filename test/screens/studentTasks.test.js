@@ -56,6 +56,15 @@ describe('Task Detail', () => {
         expect(screen.getByDisplayValue('Half done')).toBeOnTheScreen();
     });
 
+    test('opens a memorisation task’s passage with its verses selected', async () => {
+        const assignments = [buildAssignmentRecord({ passage: { surah: 112, fromVerse: 2, toVerse: 3 } })];
+        await renderApp({ userId: 'student', path: `my-tasks/${TASK.id}`, records: { assignments } });
+
+        await pressButton(/Open these verses/);
+
+        expect(screen.getByRole('button', { name: 'Mark 2–3 as memorised' })).toBeOnTheScreen();
+    });
+
     test('explains a task that was withdrawn', async () => {
         await renderApp({ userId: 'student', path: `my-tasks/${TASK.id}` });
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@rehal/functions/domain/time';
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressByRole, typeText } from './support/interactions';
-import { BASE_RECORDS, CLASS_ID, NOW } from './support/records';
+import { BASE_RECORDS, CLASS_ID, NOW, STUDENT_ID } from './support/records';
 import { answerDialog, renderApp, setDeviceState } from './support/renderApp';
 import { buildAssignmentRecord, PATH, PATH_RECORDS, TASK, TASK_RECORDS } from './support/taskRecords';
 
@@ -25,6 +25,50 @@ function listWrites(backend, collection = 'tasks') {
         .flatMap(([, writes]) => writes)
         .filter((write) => write.collection === collection);
 }
+
+describe('the task list', () => {
+    test('shows a task under Past from the day after it was due', async () => {
+        const dueAt = NOW - DAY_MS;
+        await renderStaffApp('tasks', { tasks: [{ ...TASK, dueAt, closesAt: dueAt }] });
+        expect(screen.queryByText(TASK.title)).toBeNull();
+
+        await pressByRole('radio', 'Past');
+
+        expect(screen.getByText(TASK.title)).toBeOnTheScreen();
+    });
+
+    test('loads the eleventh task on "Show more"', async () => {
+        const tasks = Array.from({ length: 11 }, (_, index) => ({
+            ...TASK,
+            id: `task-${index}`,
+            title: `Lesson ${index + 1}`,
+        }));
+        await renderStaffApp('tasks', { tasks });
+        expect(screen.queryByText('Lesson 11')).toBeNull();
+
+        await pressButton('Show more');
+
+        expect(screen.getByText('Lesson 11')).toBeOnTheScreen();
+    });
+});
+
+test('a pupil’s page shows their completion and overdue work', async () => {
+    await renderStaffApp(`reports/students/${STUDENT_ID}`, {
+        assignments: [buildAssignmentRecord({ dueAt: NOW - DAY_MS })],
+        progress: [
+            {
+                id: STUDENT_ID,
+                studentId: STUDENT_ID,
+                points: 60,
+                days: {},
+                totals: { tasksAssigned: 4, tasksApproved: 3 },
+            },
+        ],
+    });
+
+    expect(screen.getByText('3 of 4 approved')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Pillars of salah/ })).toHaveTextContent(/Overdue/);
+});
 
 describe('the Task Editor', () => {
     test('refuses a task without a title', async () => {
@@ -254,6 +298,16 @@ describe('the path editor', () => {
         await pressButton('Move step 3 up');
 
         expect(await saveStepIds(backend)).toEqual(['step-1', 'step-3', 'step-2']);
+    });
+
+    test('keeps an unsaved order through a restart', async () => {
+        await renderStaffApp(`edit-path/${PATH.id}`);
+        await pressButton('Move step 1 down');
+        screen.unmount();
+
+        const { backend } = await renderStaffApp(`edit-path/${PATH.id}`);
+
+        expect(await saveStepIds(backend)).toEqual(['step-2', 'step-1', 'step-3']);
     });
 
     test('restores a removed step with Undo', async () => {

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../context/deviceStore';
 import { usePaths } from '../../hooks/usePaths';
 import { describePathLink } from '../../utils/tasks/describeTask';
 import FieldButton from '../common/FieldButton';
@@ -24,10 +25,18 @@ function listStepOptions(path) {
 // The paths are read only once this sheet opens, because most tasks have no link.
 function StepSheet({ title, value, onSelect, onClose }) {
     const { t } = useTranslation();
-    const paths = usePaths().data ?? [];
+    const paths = usePaths().data;
+    const isOnline = useIsOnline();
+    const loadingText = t(isOnline ? 'common.loading' : 'common.offlineNotSaved');
+    const statusText = paths ? paths.length === 0 && t('paths.none') : loadingText;
     const options = [
-        { value: null, label: t('tasks.editor.noPath'), pathLink: null },
-        ...paths.flatMap(listStepOptions),
+        {
+            value: null,
+            label: t('tasks.editor.noPath'),
+            description: statusText || undefined,
+            pathLink: null,
+        },
+        ...(paths ?? []).flatMap(listStepOptions),
     ];
     return (
         <OptionSheet

@@ -2,7 +2,6 @@ import { feedbackFormSchema } from '@rehal/functions/domain/tasks/schemas';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../../context/feedbackStore';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useInstitutionClock } from '../../hooks/useInstitutionClock';
 import { useApproval, useReturn, useRevocation } from '../../hooks/useTaskReview';
@@ -18,26 +17,20 @@ import SubmitFooter from '../common/SubmitFooter';
 import { STAFF_STATUS_STYLES } from './taskStyles';
 import TextCard from './TextCard';
 
-function RevocationFooter({ assignment, onDone }) {
+function RevocationButton({ assignment: { id, name, points }, onDone }) {
     const { t } = useTranslation();
     const revocation = useRevocation();
 
     async function revokeApproval() {
-        const question = {
-            title: t('tasks.review.revokeTitle'),
-            message: t('tasks.review.revokeMessage', { name: assignment.name, count: assignment.points }),
-            confirmLabel: t('tasks.review.revokeConfirm'),
-            isDestructive: true,
-        };
-        if ((await confirmAction(question)) && (await revocation.run({ assignmentIds: [assignment.id] })))
-            onDone();
+        if (await revocation.run({ assignmentIds: [id] }, { name, count: points })) onDone();
     }
 
     return (
-        <SubmitFooter
-            action={revocation}
-            label={t('tasks.review.revoke')}
+        <Button
+            label={t('tasks.revoke.action')}
             variant="danger"
+            requiresConnection
+            isBusy={revocation.isPending}
             onPress={revokeApproval}
         />
     );
@@ -106,7 +99,7 @@ export default function ReviewSheet({ assignment, onClose }) {
     }
 
     const footer = isApproved ? (
-        <RevocationFooter assignment={assignment} onDone={onClose} />
+        <RevocationButton assignment={assignment} onDone={onClose} />
     ) : (
         <ReviewFooter assignment={assignment} form={form} onDone={finishReview} />
     );

@@ -3,38 +3,28 @@ import { canManageClass } from '@rehal/functions/domain/people/access';
 import { getAssignmentId } from '@rehal/functions/domain/tasks/assignments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/common/Button';
 import Screen from '../../components/common/Screen';
-import SubmitFooter from '../../components/common/SubmitFooter';
 import EnrolmentSteps from '../../components/paths/EnrolmentSteps';
 import ReviewSheet from '../../components/tasks/ReviewSheet';
-import { confirmAction, showErrorToast } from '../../context/feedbackStore';
+import { showErrorToast } from '../../context/feedbackStore';
 import { useServices } from '../../context/ServicesContext';
 import { useViewer } from '../../context/ViewerContext';
 import { useAction } from '../../hooks/useAction';
-import { useCall } from '../../hooks/useCall';
+import { useConfirmedCall } from '../../hooks/useConfirmedCall';
 import { useLiveDocuments } from '../../hooks/useLiveData';
 import { useWithPupilNames } from '../../hooks/useTaskReview';
 
-function StopButton({ enrolment }) {
+function StopButton({ enrolment: { id: enrolmentId, name } }) {
     const { t } = useTranslation();
-    const stopping = useCall('stopEnrolment');
-
-    async function stopEnrolment() {
-        const question = {
-            title: t('paths.stop.title', { name: enrolment.name }),
-            message: t('paths.stop.message'),
-            confirmLabel: t('paths.stop.confirm'),
-            isDestructive: true,
-        };
-        if (await confirmAction(question)) await stopping.run({ enrolmentId: enrolment.id });
-    }
-
+    const stopping = useConfirmedCall('stopEnrolment', { textKey: 'paths.stop' });
     return (
-        <SubmitFooter
-            action={stopping}
+        <Button
             label={t('paths.stop.action')}
             variant="danger"
-            onPress={stopEnrolment}
+            requiresConnection
+            isBusy={stopping.isPending}
+            onPress={() => stopping.run({ enrolmentId }, { name })}
         />
     );
 }

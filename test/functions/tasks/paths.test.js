@@ -53,7 +53,7 @@ describe('enrolInPath', () => {
     test('for the class does not restart a student who is already enrolled', async () => {
         await approveCurrentStep();
 
-        await enrolInPath(classroom, path.id);
+        expect(await enrolInPath(classroom, path.id)).toEqual({ enrolledCount: 2 });
 
         expect(await listSteps(maryam)).toEqual(['Wudu: approved', 'The positions: assigned']);
         expect(await listSteps(bilal)).toEqual(['Wudu: assigned']);

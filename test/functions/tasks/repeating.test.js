@@ -145,6 +145,15 @@ test('a student who joins gets today’s copy and no earlier one', async () => {
     expect(await listValues('day', await joinClass(classroom))).toEqual(['2027-01-09']);
 });
 
+test('an archived class gets no further copies', async () => {
+    await createSeries();
+    await school.call('archiveClass', school.adminId, { classId: classroom.classId });
+
+    await runScheduleRepeatedly(1);
+
+    expect(await school.store.get('tasks', getCopyId(seriesId, '2027-01-08'))).toBeNull();
+});
+
 test('deleting a series removes its copies and keeps approved work', async () => {
     await createSeries();
     await approveTask(classroom, getCopyId(seriesId, '2027-01-07'), [maryam]);
