@@ -1,16 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rehal/functions/domain/time';
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, typeText } from './support/interactions';
+import { listWrites } from './support/listWrites';
 import { NOW, STUDENT_ID } from './support/records';
 import { advanceTime, renderApp, setDeviceState } from './support/renderApp';
 import { buildAssignmentRecord, PATH, PATH_RECORDS, TASK, TASK_RECORDS } from './support/taskRecords';
 
 const renderToday = (records) => renderApp({ userId: 'student', path: 'today', records });
-
-const listAssignmentWrites = (backend) =>
-    backend.commit.mock.calls
-        .flatMap(([, writes]) => writes)
-        .filter(({ collection }) => collection === 'assignments');
 
 describe('Today', () => {
     test('says "No tasks yet" to a student who has never had one', async () => {
@@ -90,7 +86,7 @@ describe('a submission made offline', () => {
 
         await setDeviceState({ isOnline: true });
 
-        const [{ data }] = listAssignmentWrites(backend);
+        const [{ data }] = listWrites(backend, 'assignments');
         expect(data.status).toBe('submitted');
         expect(Math.abs(data.updatedAt - NOW)).toBeLessThan(MINUTE_MS);
     });
@@ -103,7 +99,7 @@ describe('a submission made offline', () => {
 
         await setDeviceState({ isOnline: true });
 
-        expect(listAssignmentWrites(backend)).toEqual([]);
+        expect(listWrites(backend, 'assignments')).toEqual([]);
         expect(screen.queryByText('Submitted')).toBeNull();
     });
 

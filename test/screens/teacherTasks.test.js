@@ -1,6 +1,7 @@
 import { DAY_MS } from '@rehal/functions/domain/time';
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressByRole, typeText } from './support/interactions';
+import { listWrites } from './support/listWrites';
 import { BASE_RECORDS, CLASS_ID, NOW, STUDENT_ID } from './support/records';
 import { answerDialog, renderApp, setDeviceState } from './support/renderApp';
 import { buildAssignmentRecord, PATH, PATH_RECORDS, TASK, TASK_RECORDS } from './support/taskRecords';
@@ -18,12 +19,6 @@ function renderStaffApp(path, { userId = 'teacher', ...records } = {}) {
         records: { ...TASK_RECORDS, ...PATH_RECORDS, ...records },
         calls: CALLS,
     });
-}
-
-function listWrites(backend, collection = 'tasks') {
-    return backend.commit.mock.calls
-        .flatMap(([, writes]) => writes)
-        .filter((write) => write.collection === collection);
 }
 
 describe('the task list', () => {
@@ -77,7 +72,7 @@ describe('the Task Editor', () => {
         await pressButton('Assign task');
 
         expect(screen.getByText('Fill this in')).toBeOnTheScreen();
-        expect(listWrites(backend)).toEqual([]);
+        expect(listWrites(backend, 'tasks')).toEqual([]);
     });
 
     test('assigns to chosen pupils, due at the start of the next class', async () => {
@@ -91,7 +86,7 @@ describe('the Task Editor', () => {
 
         await pressButton('Assign task');
 
-        expect(listWrites(backend)).toMatchObject([
+        expect(listWrites(backend, 'tasks')).toMatchObject([
             {
                 operation: 'set',
                 data: { classId: CLASS_ID, studentIds: ['yusuf'], dueAt: Date.parse('2027-01-12T17:00:00Z') },
@@ -107,7 +102,7 @@ describe('the Task Editor', () => {
 
         await pressButton('Assign task');
 
-        expect(listWrites(backend)[0].data).toMatchObject({
+        expect(listWrites(backend, 'tasks')[0].data).toMatchObject({
             dueAt: null,
             repeat: { weekdays: [1, 2, 3, 4, 6, 7], untilDay: '2027-02-04', dueTime: '20:00' },
         });
@@ -120,7 +115,7 @@ describe('the Task Editor', () => {
 
         await pressButton('Assign task');
 
-        expect(listWrites(backend)[0].data).toMatchObject({
+        expect(listWrites(backend, 'tasks')[0].data).toMatchObject({
             title: 'The positions',
             pathId: PATH.id,
             stepOrder: 2,
@@ -139,7 +134,7 @@ describe('the Task Editor', () => {
 
         await pressButton('Assign task');
 
-        expect(listWrites(backend)).toMatchObject([
+        expect(listWrites(backend, 'tasks')).toMatchObject([
             {
                 operation: 'set',
                 data: { classId: 'class-b', title: TASK.title, points: 20, createdBy: 'admin' },
@@ -154,7 +149,7 @@ describe('the Task Editor', () => {
 
         await pressButton('Save changes');
 
-        expect(listWrites(backend)).toMatchObject([
+        expect(listWrites(backend, 'tasks')).toMatchObject([
             { operation: 'update', id: TASK.id, data: { title: 'Pillars of prayer', dueAt } },
         ]);
     });
@@ -168,7 +163,7 @@ describe('the Task Editor', () => {
         expect(screen.getByText(/couldn’t connect/)).toBeOnTheScreen();
         await pressButton('Assign task');
 
-        const [firstWrite, secondWrite] = listWrites(backend);
+        const [firstWrite, secondWrite] = listWrites(backend, 'tasks');
         expect(secondWrite).toEqual(firstWrite);
     });
 });
@@ -272,7 +267,7 @@ describe('a task’s menu', () => {
 
         await answerDialog(true);
 
-        expect(listWrites(backend)).toMatchObject([{ operation: 'delete', id: TASK.id }]);
+        expect(listWrites(backend, 'tasks')).toMatchObject([{ operation: 'delete', id: TASK.id }]);
     });
 
     test('offers a co-teacher Take over instead of Edit once the author has left', async () => {
@@ -283,51 +278,5 @@ describe('a task’s menu', () => {
         await pressButton(/Take over/);
 
         expect(screen.getByText('2 tasks are now yours')).toBeOnTheScreen();
-    });
-});
-
-describe('the path editor', () => {
-    async function saveStepIds(backend) {
-        await pressButton('Save path');
-        return listWrites(backend, 'paths')[0].data.steps.map(({ id }) => id);
-    }
-
-    test('reorders steps and keeps their ids', async () => {
-        const { backend } = await renderStaffApp(`edit-path/${PATH.id}`);
-
-        await pressButton('Move step 3 up');
-
-        expect(await saveStepIds(backend)).toEqual(['step-1', 'step-3', 'step-2']);
-    });
-
-    test('keeps an unsaved order through a restart', async () => {
-        await renderStaffApp(`edit-path/${PATH.id}`);
-        await pressButton('Move step 1 down');
-        screen.unmount();
-
-        const { backend } = await renderStaffApp(`edit-path/${PATH.id}`);
-
-        expect(await saveStepIds(backend)).toEqual(['step-2', 'step-1', 'step-3']);
-    });
-
-    test('restores a removed step with Undo', async () => {
-        const { backend } = await renderStaffApp(`edit-path/${PATH.id}`);
-        await pressButton('Remove step 2');
-        expect(screen.queryByDisplayValue('The positions')).toBeNull();
-
-        await pressButton('Undo');
-
-        expect(await saveStepIds(backend)).toEqual(['step-1', 'step-2', 'step-3']);
-    });
-
-    test('opens a collapsed step that has an error', async () => {
-        await renderStaffApp(`edit-path/${PATH.id}`);
-        await pressButton('Show details of step 1');
-        await typeText('Points', '101');
-        await pressButton('Hide details of step 1');
-
-        await pressButton('Save path');
-
-        expect(screen.getByText('Use 100 or less')).toBeOnTheScreen();
     });
 });

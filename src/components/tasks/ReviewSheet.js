@@ -13,7 +13,6 @@ import ErrorNotice from '../common/ErrorNotice';
 import FormField from '../common/FormField';
 import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
-import SubmitFooter from '../common/SubmitFooter';
 import { STAFF_STATUS_STYLES } from './taskStyles';
 import TextCard from './TextCard';
 
