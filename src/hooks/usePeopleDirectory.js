@@ -6,7 +6,6 @@ import { useFetchedData } from './useFetchedData';
 import { useLiveQuery } from './useLiveData';
 
 const SEARCH_DEBOUNCE_MS = 250;
-const FIRST_PAGE = { limit: DIRECTORY_PAGE_SIZE };
 
 function useDebouncedText(text) {
     const [debouncedText, setDebouncedText] = useState(text);
@@ -30,8 +29,9 @@ export function usePeopleDirectory({ group, filter, searchText }) {
         searchText: debouncedText,
     });
     const queryHash = hashKey([definition, parameters]);
-    const [lastPage, setLastPage] = useState(FIRST_PAGE);
-    const { limit, previousRecords } = lastPage.queryHash === queryHash ? lastPage : FIRST_PAGE;
+    const [lastPage, setLastPage] = useState(null);
+    const { limit, previousRecords } =
+        lastPage?.queryHash === queryHash ? lastPage : { limit: parameters.limit };
 
     const result = useLiveQuery(definition, { ...parameters, limit });
     const records = (result.data ?? previousRecords)?.filter(matches);
@@ -49,7 +49,7 @@ export function usePeopleDirectory({ group, filter, searchText }) {
     const isPartial = hasMore || isLoadingMore;
     const total = useFetchedData(
         ['directoryCount', queryHash],
-        (reader) => reader.count({ ...definition, limit: null }, parameters),
+        (reader) => reader.count({ ...definition, limit: null }, { ...parameters, limit: null }),
         { isEnabled: isPartial && isCountable, staleTimeMs: 0 },
     );
     const count = isPartial ? total.data : records?.length;

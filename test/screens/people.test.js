@@ -24,7 +24,7 @@ function expectCall(backend, name, input) {
 
 describe('People', () => {
     const students = [
-        ...Array.from({ length: 60 }, (_, index) =>
+        ...Array.from({ length: 250 }, (_, index) =>
             buildStoredStudent(`pupil-${index}`, `Muhammad ${index}`),
         ),
         buildStoredStudent('last', 'Muhammad Yılmaz'),
@@ -32,7 +32,7 @@ describe('People', () => {
 
     test('counts the students beyond its first page', async () => {
         await renderApp({ userId: 'admin', path: 'people', records: { students } });
-        expect(screen.getByText('61')).toBeOnTheScreen();
+        expect(screen.getByText('251')).toBeOnTheScreen();
     });
 
     test('finds a full name behind pages of the same first name', async () => {

@@ -3,12 +3,24 @@ import { createDocumentId } from '../core/ids.js';
 import { openStore } from '../core/store.js';
 import { SCHEMA_VERSION } from '../domain/documents.js';
 import { LOGIN_MAX_CREATED_INSTITUTIONS } from '../domain/people/limits.js';
-import { institutionsByCreator } from '../domain/people/queries.js';
 import { buildMembership } from '../domain/people/records.js';
 import { createInstitutionSchema, updateInstitutionSchema } from '../domain/people/schemas.js';
 import { defineAdminCall } from './adminCall.js';
 import { savePeople } from './savePeople.js';
 import { requireWithinLimit } from './sizeLimits.js';
+
+/** The counter has no security rule, so its user cannot reset it. */
+async function countCreation(transaction, userId) {
+    const collection = `/users/${userId}/quotas`;
+    const quota = await transaction.get(collection, 'institutions');
+    const createdCount = (quota?.createdCount ?? 0) + 1;
+    requireWithinLimit({
+        name: 'createdInstitutions',
+        size: createdCount,
+        maximum: LOGIN_MAX_CREATED_INSTITUTIONS,
+    });
+    transaction.set(collection, 'institutions', { createdCount });
+}
 
 export const createInstitution = defineUserCallable(
     { schema: createInstitutionSchema },
@@ -17,12 +29,7 @@ export const createInstitution = defineUserCallable(
         const institutionId = createDocumentId(user.userId, requestId);
         await openStore(institutionId).runTransaction(async (transaction) => {
             if (await transaction.getInstitution()) return;
-            const createdInstitutions = await transaction.query(institutionsByCreator, user);
-            requireWithinLimit({
-                name: 'createdInstitutions',
-                size: createdInstitutions.length + 1,
-                maximum: LOGIN_MAX_CREATED_INSTITUTIONS,
-            });
+            await countCreation(transaction, user.userId);
             transaction.set('/institutions', institutionId, {
                 name,
                 type,

@@ -2,6 +2,7 @@
 // search sends only its first word, and `matches` applies the other words and the filter to the result.
 import { STAFF_ROLES } from '@rehal/functions/domain/people/access';
 import {
+    DIRECTORY_PAGE_SIZE,
     memberDirectory,
     memberDirectoryBySearch,
     studentDirectory,
@@ -14,6 +15,9 @@ import { isEditableStudent } from '@rehal/functions/domain/people/removal';
 import { listSearchTerms, matchesSearchTerms } from '@rehal/functions/domain/people/searchKeys';
 
 export const DEFAULT_FILTER = 'current';
+
+// Most matches of a common first name fail on the next word, so small pages would be read over and over.
+const MULTI_WORD_PAGE_SIZE = 200;
 
 const GROUPS = {
     students: {
@@ -76,12 +80,16 @@ export function buildDirectoryQuery({ group, filter = DEFAULT_FILTER, searchText
         parameters: filterParameters,
         matches = () => true,
     } = filters[filter] ?? buildClassFilter(filter);
-    const parameters = { status: 'active', ...filterParameters };
+    const parameters = { status: 'active', limit: DIRECTORY_PAGE_SIZE, ...filterParameters };
     const terms = listSearchTerms(searchText);
     if (terms.length === 0) return { definition, parameters, matches };
     return {
         definition: searchDefinition,
-        parameters: { ...parameters, searchTerm: terms[0] },
+        parameters: {
+            ...parameters,
+            searchTerm: terms[0],
+            limit: terms.length > 1 ? MULTI_WORD_PAGE_SIZE : DIRECTORY_PAGE_SIZE,
+        },
         matches: (record) => matches(record) && matchesSearchTerms(record.searchKeys, terms),
     };
 }

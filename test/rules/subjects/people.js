@@ -22,6 +22,12 @@ export default [
         invalidUpdates: invalidUsers,
     },
     {
+        collection: '/users/holder/quotas',
+        id: 'institutions',
+        buildData: () => ({ createdCount: 0 }),
+        allowed: {},
+    },
+    {
         collection: '/institutions',
         id: 'school',
         buildData: () => ({ name: 'Al-Noor', createdBy: 'admin' }),

@@ -7,11 +7,6 @@ const SEARCH_FILTER = ['searchKeys', 'array-contains', 'searchTerm'];
 
 export const allInstitutions = defineQuery({ collection: '/institutions' });
 
-export const institutionsByCreator = defineQuery({
-    collection: '/institutions',
-    where: [['createdBy', '==', 'userId']],
-});
-
 export const cardsByInstitution = defineQuery({ collection: '/cards', where: [INSTITUTION_FILTER] });
 
 export const membershipsByUser = defineQuery({

@@ -1,14 +1,19 @@
-import { getDatabase, openStore } from '../../../../functions/src/core/store.js';
-import { institutionsByCreator } from '../../../../functions/src/domain/people/queries.js';
+import { getDatabase, queryAllInstitutions } from '../../../../functions/src/core/store.js';
+import { membershipsByUser } from '../../../../functions/src/domain/people/queries.js';
 import { MEMBERS, SIGNED_IN } from '../../../support/actors.js';
 import { archiveClass, createInviteCode, removeMember, removeStudent } from '../../../support/people.js';
 import { createSchool } from '../../../support/school.js';
 
-// Every test builds a school for the same logins, and one login may create only a few.
+const listMemberships = (userId) => queryAllInstitutions(membershipsByUser, { userId });
+
+// Every test builds a school for the same logins. One login may create only a few, and deleteAccount
+// would reach all of them.
 afterEach(async () => {
-    for (const { id } of await openStore(null).query(institutionsByCreator, { userId: 'admin' })) {
-        await getDatabase().recursiveDelete(getDatabase().doc(`institutions/${id}`));
-    }
+    const schoolPaths = (await listMemberships('admin')).map(
+        ({ institutionId }) => `institutions/${institutionId}`,
+    );
+    for (const path of [...schoolPaths, 'users/admin'])
+        await getDatabase().recursiveDelete(getDatabase().doc(path));
 });
 
 const INVITE_INPUT = { role: 'student', classId: 'class-a', days: 7, uses: 5 };
@@ -77,8 +82,8 @@ export default {
         async buildInput({ school }) {
             await school.addStaff({ role: 'admin' });
             // Deleting otherAdmin deletes its institution, which the later rows need.
-            const otherSchools = await school.store.query(institutionsByCreator, { userId: 'otherAdmin' });
-            if (otherSchools.length === 0) await createSchool({ adminId: 'otherAdmin' });
+            if ((await listMemberships('otherAdmin')).length === 0)
+                await createSchool({ adminId: 'otherAdmin' });
             return { deletesInstitutions: true };
         },
     },
