@@ -1,22 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../context/feedbackStore';
+import i18n from '../i18n/i18n';
+
+/** Resolves to whether the user agrees to lose their unsaved input. */
+export function confirmDiscard() {
+    return confirmAction({
+        title: i18n.t('common.discardTitle'),
+        message: i18n.t('common.discardMessage'),
+        confirmLabel: i18n.t('common.discard'),
+        isDestructive: true,
+    });
+}
 
 /** Asks before leaving a screen with unsaved input. Call the returned function after a save, before leaving. */
 export function useDiscardGuard(hasUnsavedInput) {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const isSavedRef = useRef(false);
 
     usePreventRemove(hasUnsavedInput, async ({ data }) => {
-        const question = {
-            title: t('common.discardTitle'),
-            message: t('common.discardMessage'),
-            confirmLabel: t('common.discard'),
-            isDestructive: true,
-        };
-        if (isSavedRef.current || (await confirmAction(question))) navigation.dispatch(data.action);
+        if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
     });
 
     return function allowLeaving() {

@@ -1,15 +1,12 @@
-import { addMonths, getWeekday, listMonthDays } from '@rehal/functions/domain/time';
-import { useTranslation } from 'react-i18next';
+import { getWeekday, listMonthDays } from '@rehal/functions/domain/time';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useClock';
 import { LAYOUT, RADIUS, SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
-import { formatDay, formatList, formatMonth, formatWeekday, WEEKDAYS } from '../../utils/format';
+import { formatDay, formatList, formatWeekday, WEEKDAYS } from '../../utils/format';
 import AppText from './AppText';
 import Card from './Card';
-import { BackIcon, ForwardIcon } from './directionalIcons';
-import IconButton from './IconButton';
-import Row from './Row';
+import MonthSwitcher from './MonthSwitcher';
 import Touchable from './Touchable';
 
 function DayCell({ day, marker, isToday, isSelected, onPress }) {
@@ -44,29 +41,11 @@ export default function MonthCalendar({
     onSelectDay,
     getMarker,
 }) {
-    const { t } = useTranslation();
     const today = useToday();
     const days = listMonthDays(month);
     return (
         <Card style={styles.card}>
-            <Row>
-                <IconButton
-                    icon={BackIcon}
-                    variant="plain"
-                    label={t('common.previousMonth')}
-                    onPress={() => onMonthChange(addMonths(month, -1))}
-                />
-                <AppText variant="label" isCentered style={styles.monthTitle}>
-                    {formatMonth(month)}
-                </AppText>
-                <IconButton
-                    icon={ForwardIcon}
-                    variant="plain"
-                    label={t('common.nextMonth')}
-                    disabled={month === maxMonth}
-                    onPress={() => onMonthChange(addMonths(month, 1))}
-                />
-            </Row>
+            <MonthSwitcher month={month} maxMonth={maxMonth} onMonthChange={onMonthChange} />
             <View style={styles.grid}>
                 {WEEKDAYS.map((weekday) => (
                     <AppText
@@ -100,7 +79,6 @@ export default function MonthCalendar({
 
 const styles = StyleSheet.create({
     card: { padding: 6, paddingBottom: SPACING.md, gap: SPACING.xs },
-    monthTitle: { flex: 1 },
     grid: { flexDirection: 'row', flexWrap: 'wrap' },
     cell: { width: '14.28%', padding: 2 },
     square: {

@@ -2,8 +2,9 @@ import { PRAYERS } from '@rehal/functions/domain/timetable/prayers';
 import { prayerTimesSchema } from '@rehal/functions/domain/timetable/schemas';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { confirmAction, showToast } from '../../context/feedbackStore';
+import { showToast } from '../../context/feedbackStore';
 import { useCall } from '../../hooks/useCall';
+import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useClearPrayerTimes } from '../../hooks/useTimetable';
 import { formatDay } from '../../utils/format';
@@ -37,13 +38,7 @@ export default function DaySheet({ day, times, previousTimes, onClose }) {
     }
 
     async function closeSheet() {
-        const question = {
-            title: t('common.discardTitle'),
-            message: t('common.discardMessage'),
-            confirmLabel: t('common.discard'),
-            isDestructive: true,
-        };
-        if (!isDirty || (await confirmAction(question))) onClose();
+        if (!isDirty || (await confirmDiscard())) onClose();
     }
 
     return (
