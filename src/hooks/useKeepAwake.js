@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { keepScreenAwake } from '../services/keepAwake';
+import { useServices } from '../context/ServicesContext';
 import { useIsVisible } from './useIsVisible';
 
 /** Keeps the screen on while the calling screen is visible. */
 export function useKeepAwake() {
+    const { display } = useServices();
     const isVisible = useIsVisible();
-    useEffect(() => (isVisible ? keepScreenAwake() : undefined), [isVisible]);
+    useEffect(() => (isVisible ? display.keepScreenAwake() : undefined), [display, isVisible]);
 }

@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useViewer } from '../context/ViewerContext';
-import { createOutputFile } from '../services/outputFile';
 import { toFileName } from '../utils/csv';
 import { useAction } from './useAction';
 import { useToday } from './useClock';
@@ -11,7 +10,7 @@ const CALL_RETRY_COUNT = 3;
 
 /** The full export as a useAction action, with its `progress`. Unmounting cancels it. */
 export function useRecordsExport() {
-    const { backend } = useServices();
+    const { backend, outputFile } = useServices();
     const { institution } = useViewer();
     const queryClient = useQueryClient();
     const today = useToday();
@@ -46,7 +45,7 @@ export function useRecordsExport() {
         const { signal } = controllerRef.current;
         setProgress(null);
         const fileName = `${toFileName(`${institution.name} ${today}`)}.zip`;
-        const file = createOutputFile({ fileName, mimeType: 'application/zip' });
+        const file = outputFile.createOutputFile({ fileName, mimeType: 'application/zip' });
         try {
             await writeArchive(file, signal);
         } catch (error) {

@@ -7,6 +7,7 @@ import * as files from './files';
 import * as haptics from './haptics';
 import { createId } from './ids';
 import * as locale from './locale';
+import * as outputFile from './outputFile';
 import * as printer from './printer';
 import * as pushGateway from './pushGateway';
 
@@ -21,6 +22,7 @@ export function createSignedInServices(firebaseApp) {
         files,
         haptics,
         locale,
+        outputFile,
         printer,
         pushGateway,
     };

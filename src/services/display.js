@@ -2,7 +2,7 @@ import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-const KEEP_AWAKE_TAG = 'rehal-qr';
+let wakeLockCount = 0;
 
 // Changes run in order, so that a second visit cannot record full brightness as the level to restore.
 let pendingChange = Promise.resolve();
@@ -18,14 +18,26 @@ async function restoreBrightness() {
     else if (previousBrightness !== null) await Brightness.setBrightnessAsync(previousBrightness);
 }
 
-/** Keeps the screen awake and bright, where the platform allows. Returns the function that undoes it. */
-export function keepScreenBright() {
-    pendingChange = pendingChange.then(() =>
-        Promise.allSettled([activateKeepAwakeAsync(KEEP_AWAKE_TAG), raiseBrightness()]),
-    );
+/** Stops the screen from locking, where the platform allows. Returns the function that undoes it. */
+export function keepScreenAwake() {
+    wakeLockCount += 1;
+    const tag = `rehal-${wakeLockCount}`;
+    const activation = Promise.allSettled([activateKeepAwakeAsync(tag)]);
     return () => {
-        pendingChange = pendingChange.then(() =>
-            Promise.allSettled([deactivateKeepAwake(KEEP_AWAKE_TAG), restoreBrightness()]),
-        );
+        activation.then(() => Promise.allSettled([deactivateKeepAwake(tag)]));
+    };
+}
+
+function queueBrightnessChange(changeBrightness) {
+    pendingChange = pendingChange.then(() => Promise.allSettled([changeBrightness()]));
+}
+
+/** keepScreenAwake, at full brightness. */
+export function keepScreenBright() {
+    const releaseWakeLock = keepScreenAwake();
+    queueBrightnessChange(raiseBrightness);
+    return () => {
+        releaseWakeLock();
+        queueBrightnessChange(restoreBrightness);
     };
 }

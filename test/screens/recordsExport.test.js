@@ -1,12 +1,9 @@
 import { MINUTE_MS } from '@rehal/functions/domain/time';
 import { screen } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
-import { createOutputFile } from '../../src/services/outputFile';
 import { pressButton } from './support/interactions';
 import { BASE_RECORDS } from './support/records';
 import { advanceTime, renderApp } from './support/renderApp';
-
-jest.mock('../../src/services/outputFile', () => ({ createOutputFile: jest.fn() }));
 
 const NETWORK_ERROR = { code: 'functions/unavailable' };
 
@@ -14,13 +11,11 @@ const readPage = ({ collection }) => ({ records: BASE_RECORDS[collection] ?? [],
 
 /** Resolves to the file that the export writes. */
 async function startExport(readExportPage) {
-    const file = { writeBytes: jest.fn(), share: jest.fn(), discard: jest.fn() };
-    createOutputFile.mockReturnValue(file);
     const calls = { countExportRecords: () => ({ recordCount: 7 }), readExportPage };
-    await renderApp({ userId: 'admin', path: 'reports/export', calls });
+    const { outputFile } = await renderApp({ userId: 'admin', path: 'reports/export', calls });
     await pressButton('Start export');
     await advanceTime(MINUTE_MS);
-    return file;
+    return outputFile.createOutputFile.mock.results[0].value;
 }
 
 /** A readExportPage whose second page stays pending until `resume` is called. */

@@ -22,7 +22,7 @@ export function createDeviceServices() {
         },
         clipboard: { copyText: createAsyncMock() },
         createId: () => createSortableId('test'),
-        display: { keepScreenBright: createSubscriptionMock() },
+        display: { keepScreenAwake: createSubscriptionMock(), keepScreenBright: createSubscriptionMock() },
         files: { shareFile: createAsyncMock(), shareText: createAsyncMock('shared') },
         haptics: { playHaptic: jest.fn() },
         links: {
@@ -33,6 +33,13 @@ export function createDeviceServices() {
         },
         locale: { getDeviceTimeZone: () => 'Europe/London' },
         network: { watchConnection: createSubscriptionMock(), watchForeground: createSubscriptionMock() },
+        outputFile: {
+            createOutputFile: jest.fn(() => ({
+                writeBytes: jest.fn(),
+                share: createAsyncMock(),
+                discard: jest.fn(),
+            })),
+        },
         printer: { printHtml: createAsyncMock() },
         pushGateway: createMemoryPushGateway(),
     };
