@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { listUnique } from '@rehal/functions/domain/arrays';
-import { buildCsvFile } from '../csv';
+import { BYTE_ORDER_MARK, formatCsvRows } from '../csv';
 
 const OTHER_FIELDS_COLUMN = 'otherFields';
 const LEADING_COLUMNS = ['day', 'name', 'title', 'studentName', 'className', 'status'];
@@ -40,9 +40,10 @@ export function createRecordEncoder(options) {
         const rows = records.map((record) => toExportedFields(record, options));
         const isFirstPage = columns === null;
         columns ??= listColumns(rows);
-        const header = isFirstPage ? [[...columns, OTHER_FIELDS_COLUMN]] : [];
-        const { content } = buildCsvFile('', [...header, ...rows.map((fields) => toCells(fields, columns))]);
-        // Only the start of the file keeps the byte order mark.
-        return (isFirstPage ? content : content.slice(1)) + LINE_END;
+        const header = isFirstPage
+            ? [BYTE_ORDER_MARK + formatCsvRows([[...columns, OTHER_FIELDS_COLUMN]])]
+            : [];
+        const body = formatCsvRows(rows.map((fields) => toCells(fields, columns)));
+        return [...header, body].join(LINE_END) + LINE_END;
     };
 }
