@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './setupTextDecoding';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -1,4 +1,3 @@
-import '../../jest/setupTextDecoding';
 import { pressButton, pressByRole, typeText } from './interactions';
 
 export async function previewPastedLines(lines) {

@@ -1,4 +1,3 @@
-import '../../../../test/jest/setupTextDecoding';
 import { buildWorkbook } from '../../../../test/support/workbook';
 import { FILE_MAX_BYTES } from '../importErrors';
 import { readFileTable, readTextTable } from '../readTable';

@@ -1,4 +1,3 @@
-import '../../../../test/jest/setupTextDecoding';
 import { buildWorkbook } from '../../../../test/support/workbook';
 import { readFileTable, readTextTable } from '../../imports/readTable';
 import { readRoster } from '../readRoster';

@@ -1,4 +1,3 @@
-import '../../../../test/jest/setupTextDecoding';
 import { readTextTable } from '../../imports/readTable';
 import { readTimetable } from '../readTimetable';
 

@@ -1,4 +1,3 @@
-import '../../../../test/jest/setupTextDecoding';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildWorkbook } from '../../../../test/support/workbook';

@@ -1,4 +1,3 @@
-import '../../../../test/jest/setupTextDecoding';
 import { addDays, getMonth, listDays } from '@rehal/functions/domain/time';
 import { PRAYERS } from '@rehal/functions/domain/timetable/prayers';
 import { format } from 'date-fns/format';
