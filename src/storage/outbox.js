@@ -46,7 +46,8 @@ export function createOutbox({ storage, userId, createId, sendItem, isOnline }) 
     async function sendAndRecord(item) {
         const rejection = await requestAnswer(item);
         const wasDiscarded = !store.getState().pendingItems.includes(item);
-        if (wasDiscarded) return;
+        // A login that expires stops the outbox, and a request sent without its token is denied.
+        if (wasDiscarded || (rejection && !isRunning)) return;
 
         const rejectedItems = rejection && item.label ? [{ ...item, errorKey: getErrorKey(rejection) }] : [];
         if (rejectedItems.length > 0) await outboxStorage.saveItem(rejectedItems[0]);

@@ -86,6 +86,17 @@ test('a refusal is still reported after a restart', async () => {
     ]);
 });
 
+test('an item denied because the login expired is sent after the next sign-in', async () => {
+    const { outbox } = await openOutbox({
+        sendItem: jest.fn(() => {
+            outbox.stop();
+            return Promise.reject({ code: 'permission-denied' });
+        }),
+    });
+    await enqueueItems(outbox, 'start', 'mark');
+    expect((await openOutbox()).listSentTypes()).toEqual(['start', 'mark']);
+});
+
 test('one login never sends another’s items', async () => {
     await enqueueItems((await openOutbox({ isOnline: false })).outbox, 'mark');
     expect((await openOutbox({ userId: 'parent' })).listSentTypes()).toEqual([]);
