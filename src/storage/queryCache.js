@@ -9,21 +9,34 @@ const RECENT_MAX_AGE_MS = 14 * DAY_MS;
 const RECENT_MAX_ENTRY_COUNT = 150;
 const SAVE_DELAY_MS = 250;
 
-// retention 'permanent' never expires, and 'recent' is bounded by age and count.
+// Lengths are JSON characters. Storage holds 6 MB on Android and 5 MB in a browser, and the outbox needs
+// part of it. Android also fails every read that includes a value over 2 MB.
+export const RECENT_MAX_TOTAL_LENGTH = 1_500_000;
+export const ENTRY_MAX_LENGTH = 1_000_000;
+
+// retention 'permanent' never expires, and 'recent' is bounded by age, count and total length.
 const entrySchema = z.object({
     version: z.literal(CACHE_FORMAT_VERSION),
     queryKey: z.array(z.unknown()),
     data: z.unknown(),
+    dataLength: z.number().default(0),
     updatedAt: z.number(),
     retention: z.enum(['permanent', 'recent']),
 });
 
-function listRetainedEntries(entries, now) {
+function listExpiredEntries(entries, now) {
     const recentEntries = entries
-        .filter((entry) => entry.retention === 'recent' && now - entry.updatedAt < RECENT_MAX_AGE_MS)
-        .sort((first, second) => second.updatedAt - first.updatedAt)
-        .slice(0, RECENT_MAX_ENTRY_COUNT);
-    return [...entries.filter((entry) => entry.retention === 'permanent'), ...recentEntries];
+        .filter((entry) => entry.retention === 'recent')
+        .sort((first, second) => second.updatedAt - first.updatedAt);
+    let totalLength = 0;
+    return recentEntries.filter(({ dataLength, updatedAt }, index) => {
+        totalLength += dataLength;
+        return (
+            index >= RECENT_MAX_ENTRY_COUNT ||
+            totalLength > RECENT_MAX_TOTAL_LENGTH ||
+            now - updatedAt >= RECENT_MAX_AGE_MS
+        );
+    });
 }
 
 /**
@@ -35,34 +48,58 @@ export function createQueryCache(storage, userId) {
     const keySpace = createKeySpace(storage, `rehal/cache/${userId}/`, entrySchema);
     const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
     const unsavedQueries = new Set();
+    const storedEntriesByKey = new Map();
     let saveTimer = null;
 
     const getEntryKey = (query) => `${query.queryKey[0]}/${query.queryHash}`;
 
+    function removeEntry(key) {
+        storedEntriesByKey.delete(key);
+        return keySpace.removeEntry(key);
+    }
+
+    function removeEntriesWhere(shouldRemove) {
+        [...storedEntriesByKey.keys()].filter(shouldRemove).forEach((key) => storedEntriesByKey.delete(key));
+        return keySpace.removeWhere(shouldRemove);
+    }
+
+    function removeExpiredEntries() {
+        const expiredEntries = listExpiredEntries([...storedEntriesByKey.values()], Date.now());
+        return Promise.all(expiredEntries.map(({ key }) => removeEntry(key)));
+    }
+
+    function saveQuery(query) {
+        const { queryKey, state, meta } = query;
+        const key = getEntryKey(query);
+        const entry = {
+            version: CACHE_FORMAT_VERSION,
+            queryKey,
+            data: state.data,
+            dataLength: JSON.stringify(state.data ?? null).length,
+            updatedAt: state.dataUpdatedAt,
+            retention: meta.retention,
+        };
+        if (entry.dataLength > ENTRY_MAX_LENGTH) return removeEntry(key);
+        storedEntriesByKey.set(key, { key, ...entry });
+        return keySpace.saveEntry(key, entry);
+    }
+
     function saveQueries() {
         saveTimer = null;
-        for (const query of unsavedQueries) {
-            const { queryKey, state, meta } = query;
-            const entry = {
-                version: CACHE_FORMAT_VERSION,
-                queryKey,
-                data: state.data,
-                updatedAt: state.dataUpdatedAt,
-                retention: meta.retention,
-            };
-            // The server holds the original, so a full disk costs only offline access.
-            keySpace.saveEntry(getEntryKey(query), entry).catch(console.warn);
-        }
+        const saves = [...unsavedQueries].map(saveQuery);
         unsavedQueries.clear();
+        // The server holds the original, so a full disk costs only offline access.
+        Promise.all([...saves, removeExpiredEntries()]).catch(console.warn);
     }
 
     return {
         queryClient,
 
         async restore() {
-            const storedEntries = (await keySpace.loadEntries()).map(([key, entry]) => ({ key, ...entry }));
-            const entries = listRetainedEntries(storedEntries, Date.now());
-            for (const { queryKey, data, updatedAt, retention } of entries) {
+            for (const [key, entry] of await keySpace.loadEntries())
+                storedEntriesByKey.set(key, { key, ...entry });
+            await removeExpiredEntries();
+            for (const { queryKey, data, updatedAt, retention } of storedEntriesByKey.values()) {
                 const options = {
                     queryKey,
                     meta: { retention },
@@ -72,7 +109,7 @@ export function createQueryCache(storage, userId) {
                 };
                 queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions(options));
             }
-            await keySpace.removeWhere((key) => !entries.some((entry) => entry.key === key));
+            await keySpace.removeWhere((key) => !storedEntriesByKey.has(key));
         },
 
         /** Saves each update until the returned function is called. */
@@ -96,7 +133,7 @@ export function createQueryCache(storage, userId) {
                 .findAll({ queryKey: [institutionId] })
                 .forEach((query) => unsavedQueries.delete(query));
             queryClient.removeQueries({ queryKey: [institutionId] });
-            await keySpace.removeWhere((key) => key.startsWith(`${institutionId}/`));
+            await removeEntriesWhere((key) => key.startsWith(`${institutionId}/`));
         },
 
         /** Drops one query's data, after the server has denied it. */
@@ -105,13 +142,13 @@ export function createQueryCache(storage, userId) {
             if (!query) return;
             unsavedQueries.delete(query);
             query.setState({ data: undefined, status: 'pending' });
-            await keySpace.removeEntry(getEntryKey(query));
+            await removeEntry(getEntryKey(query));
         },
 
         async clear() {
             unsavedQueries.clear();
             queryClient.clear();
-            await keySpace.removeWhere(() => true);
+            await removeEntriesWhere(() => true);
         },
     };
 }
