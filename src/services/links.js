@@ -1,18 +1,16 @@
 import * as Linking from 'expo-linking';
 
-// The launch URL stays the same for the life of the process, so it would be replayed after a sign-out.
-let isLaunchUrlCleared = false;
-
 /** Calls `listener` with the URL that launched the app, and with each one opened later. */
 export function watchUrls(listener) {
     const launchUrl = Linking.getLinkingURL();
-    if (launchUrl && !isLaunchUrlCleared) listener(launchUrl);
+    if (launchUrl) listener(launchUrl);
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
 }
 
+/** Stops a used sign-in link from being replayed after a sign-out. */
 export function clearLaunchUrl() {
-    isLaunchUrlCleared = true;
+    Linking.clearInitialURL();
 }
 
 export function openUrl(url) {
