@@ -1,15 +1,8 @@
-import { getErrorCode } from '../../utils/describeError';
 import { createOnce } from './createOnce';
+import { isSentPromptly, writeWithActionTime, writeWithTime } from './writeWithActionTime';
 
-// An item sent this soon after it was queued takes the server's time, whatever the phone's clock says.
-const ONLINE_SEND_WINDOW_MS = 20_000;
-
-function isSentPromptly({ payload, queuedAt }) {
-    return !payload.isBackdated && Math.abs(Date.now() - queuedAt) < ONLINE_SEND_WINDOW_MS;
-}
-
-export async function startSession(context) {
-    const { backend, payload } = context;
+export function startSession(context) {
+    const { payload } = context;
     const { sessionId, classId, lateAfterMin } = payload;
     const createSession = (startedAt) =>
         createOnce(context, {
@@ -18,13 +11,9 @@ export async function startSession(context) {
             records: [{ id: sessionId, classId, startedAt, lateAfterMin, state: 'open' }],
         });
 
-    try {
-        await createSession(isSentPromptly(context) ? backend.serverTime : payload.startedAt);
-    } catch (error) {
-        if (getErrorCode(error) !== 'permission-denied') throw error;
-        // The rules deny a startedAt in the future, which a phone with a fast clock produces.
-        await createSession(backend.serverTime);
-    }
+    return payload.isBackdated
+        ? writeWithTime(context, payload.startedAt, createSession)
+        : writeWithActionTime(context, createSession);
 }
 
 export function saveMarks(context) {
