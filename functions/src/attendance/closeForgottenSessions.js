@@ -5,13 +5,19 @@ import { findEffectiveEntry } from '../domain/attendance/history.js';
 import { sessionsDueToClose } from '../domain/attendance/queries.js';
 import { loadAllRows, saveSession } from './settle.js';
 
+/** The time of the day's last mark or scan, so that a pupil who enrols later that evening is not absent. */
+function estimateEndTime(session, rows) {
+    const entryTimes = rows.flatMap((row) => row.history.map((entry) => entry.at));
+    return Math.max(session.startedAt, ...entryTimes.filter((time) => time <= session.maxEndedAt));
+}
+
 /** Closes the session, or voids it if nobody was marked, so that a forgotten one makes nobody absent. */
 export async function closeAutomatically(transaction, session, now) {
     const rows = await loadAllRows(transaction, session);
     const state = rows.some((row) => findEffectiveEntry(row.history)) ? 'closed' : 'void';
     await saveSession(
         transaction,
-        { ...session, state, endedAt: session.maxEndedAt, endedBy: null, closedAt: now },
+        { ...session, state, endedAt: estimateEndTime(session, rows), endedBy: null, closedAt: now },
         rows,
         now,
     );

@@ -2,7 +2,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { runEach } from '../core/runEach.js';
 import { groupBy, listUnique } from '../domain/arrays.js';
-import { mergeHistories } from '../domain/attendance/history.js';
+import { mergeDuplicateHistories } from '../domain/attendance/history.js';
 import {
     attendanceByClass,
     attendanceByStudent,
@@ -71,7 +71,7 @@ function mergeSessionRows(store, { sessionId, sourceId, targetId, now }) {
         if (!session) return;
         const sourceRow = await loadRow(transaction, session, sourceId);
         const targetRow = await loadRow(transaction, session, targetId);
-        const history = mergeHistories(sourceRow.history, targetRow.history);
+        const history = mergeDuplicateHistories(sourceRow.history, targetRow.history);
         await settleRows(transaction, session, [{ ...targetRow, history }], now);
         if (!sourceRow.record) return;
         transaction.delete('attendance', sourceRow.record.id);

@@ -1,6 +1,7 @@
 import { getAttendanceRate } from '../../../functions/src/domain/attendance/statuses.js';
 import { DAY_MS, MINUTE_MS } from '../../../functions/src/domain/time.js';
 import { takeRegister } from '../../support/attendance.js';
+import { mergeStudents } from '../../support/people.js';
 import { createEnrolledClassroom, getMonthStatuses, startLesson } from './lesson.js';
 
 test('a manual mark earns the same as a scan', async () => {
@@ -134,4 +135,39 @@ test('a mark whose classId is not its session’s has no effect', async () => {
     await register.call('endSession');
 
     expect(await register.getRecord(maryam.studentId)).toMatchObject({ status: 'absent', history: [] });
+});
+
+describe('merging two rows of which the kept one was marked absent last', () => {
+    async function mergeRows(markDuplicate) {
+        const { school, classId, register, maryam } = await startLesson();
+        const [targetId] = await school.addStudents(classId, [{ name: 'Mariam Khan' }]);
+        await markDuplicate(register, maryam);
+        school.advanceClock(MINUTE_MS);
+        await register.markStudent(targetId, 'absent');
+        await register.call('endSession');
+        school.advanceClock(DAY_MS);
+        await mergeStudents(school, { sourceId: maryam.studentId, targetId });
+        return { school, register, targetId };
+    }
+
+    const scanDuplicate = (register, student) => register.scanStudent(student);
+
+    test('keeps the duplicate’s scan and its points', async () => {
+        const { school, register, targetId } = await mergeRows(scanDuplicate);
+        expect(await register.getStatus(targetId)).toBe('present');
+        expect(await school.getPoints(targetId)).toBe(5);
+    });
+
+    test('still yields to a later correction', async () => {
+        const { register, targetId } = await mergeRows(scanDuplicate);
+        await register.markStudent(targetId, 'excused');
+        expect(await register.getStatus(targetId)).toBe('excused');
+    });
+
+    test('keeps the absence if the duplicate was only marked in bulk', async () => {
+        const { register, targetId } = await mergeRows((openRegister, { studentId }) =>
+            openRegister.markStudent(studentId, 'present', { isBulk: true }),
+        );
+        expect(await register.getStatus(targetId)).toBe('absent');
+    });
 });

@@ -143,6 +143,18 @@ describe('a forgotten session', () => {
         expect(await register.getStatus(bilal.studentId)).toBe('absent');
     });
 
+    test('does not make absent a pupil who enrolled later that evening', async () => {
+        const { school, classId, register, maryam } = await startLesson();
+        await register.scanStudent(maryam);
+        school.advanceClock(4 * HOUR_MS);
+        const [studentId] = await school.addStudents(classId, [{ name: 'Hana Yilmaz' }]);
+
+        await runJobAfter(school, 3 * HOUR_MS);
+
+        expect((await register.getSession()).state).toBe('closed');
+        expect(await register.getRecord(studentId)).toBeNull();
+    });
+
     test('is voided if nobody was marked', async () => {
         const { school, register } = await startLesson();
 

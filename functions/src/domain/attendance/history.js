@@ -1,4 +1,5 @@
 // A history entry is one mark or scan: { id, status, method, by, at, reason?, isBulk?, undoneMarkId? }.
+import { isAttending } from './statuses.js';
 
 export function toHistoryEntry(mark) {
     return {
@@ -31,6 +32,19 @@ export function findEffectiveEntry(history) {
         effectiveEntry = entry.status === 'unmarked' ? null : entry;
     }
     return effectiveEntry;
+}
+
+/**
+ * One history for a pupil who had two rows on a register. A teacher marks the spare row absent, so a scan
+ * or an individual mark that says that the pupil came is repeated last, where it decides the status.
+ */
+export function mergeDuplicateHistories(...histories) {
+    const history = mergeHistories(...histories);
+    const attendedEntry = histories
+        .map(findEffectiveEntry)
+        .find((entry) => isAttending(entry?.status) && !entry.isBulk);
+    if (!attendedEntry || isAttending(findEffectiveEntry(history)?.status)) return history;
+    return [...history, { ...attendedEntry, id: `merge-${attendedEntry.id}`, at: history.at(-1).at + 1 }];
 }
 
 /**
