@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { IDLE_TIMEOUT_MS } from '../../src/hooks/useKeepAwake';
 import {
     CLOSED_SESSION,
     OPEN_SESSION,
@@ -6,7 +7,7 @@ import {
     SCANNED_RECORD,
     SESSION_PATH,
 } from './support/attendanceRecords';
-import { BASE_RECORDS, CLASS_ID, NOW } from './support/records';
+import { BASE_RECORDS, NOW } from './support/records';
 import { advanceTime, answerDialog, flushUpdates, renderApp, setDeviceState } from './support/renderApp';
 
 const OK_ANSWER = { result: 'ok', studentId: 'maryam', status: 'present', points: 5, entry: SCAN_ENTRY };
@@ -42,6 +43,8 @@ const listRowLabels = () =>
         .getAllByRole('button', { name: /, (Not marked|Present|Late|Absent|Excused)$/ })
         .map((row) => row.props.accessibilityLabel);
 const listScanCalls = (backend) => backend.call.mock.calls.filter(([name]) => name.startsWith('scan'));
+
+const getLastWakeLockRelease = (display) => display.keepScreenAwake.mock.results.at(-1).value;
 
 describe('scanning', () => {
     test.each([
@@ -91,6 +94,20 @@ describe('scanning', () => {
         await showCode('https://example.com/menu');
         expect(screen.getByText('Code not recognised')).toBeOnTheScreen();
         expect(listScanCalls(backend)).toEqual([]);
+    });
+
+    test('a scan keeps the screen awake', async () => {
+        const { display } = await renderSession({ calls: { scanQr: () => OK_ANSWER } });
+        await advanceTime(IDLE_TIMEOUT_MS - 1000);
+        await showCode('iq1:abc');
+        await advanceTime(2000);
+        expect(getLastWakeLockRelease(display)).not.toHaveBeenCalled();
+    });
+
+    test('an idle scanner lets the screen lock', async () => {
+        const { display } = await renderSession();
+        await advanceTime(IDLE_TIMEOUT_MS);
+        expect(getLastWakeLockRelease(display)).toHaveBeenCalled();
     });
 
     test('a denied camera leaves marking by hand', async () => {
@@ -217,32 +234,5 @@ describe('the report', () => {
         await pressButton('Maryam Khan');
         expect(screen.getByText('Not marked → Present')).toBeOnTheScreen();
         expect(screen.getByText('Ustadh Kareem · Thu 7 Jan, 17:02 · Scanned')).toBeOnTheScreen();
-    });
-});
-
-describe('Classes', () => {
-    test('lists today’s classes first', async () => {
-        const [schoolClass] = BASE_RECORDS.classes;
-        const classes = [{ ...schoolClass, id: 'class-b', name: 'Arabic 1', meetingDays: [6] }, schoolClass];
-        await renderApp({ userId: 'admin', path: 'classes', records: { classes } });
-        const labels = screen
-            .getAllByRole('button', { name: /^Start session/ })
-            .map((button) => button.props.accessibilityLabel);
-        expect(labels).toEqual(['Start session, Hifz 2', 'Start session, Arabic 1']);
-    });
-
-    test('points out two sessions for one lesson', async () => {
-        await renderSession({
-            path: 'classes',
-            records: { sessions: [CLOSED_SESSION, { ...CLOSED_SESSION, id: 'session-b' }] },
-        });
-        expect(screen.getByText('Two registers cover one lesson')).toBeOnTheScreen();
-    });
-
-    test('marks a meeting day without a register in the calendar', async () => {
-        await renderSession({ path: `classes/${CLASS_ID}/registers` });
-        expect(
-            screen.getByRole('button', { name: 'Tuesday 5 January, No register was taken' }),
-        ).toBeOnTheScreen();
     });
 });

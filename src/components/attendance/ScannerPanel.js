@@ -9,6 +9,7 @@ import { useIsOnline } from '../../context/deviceStore';
 import { useServices } from '../../context/ServicesContext';
 import { useCameraStatus } from '../../hooks/useCameraStatus';
 import { useIsVisible } from '../../hooks/useIsVisible';
+import { useKeepAwakeUntilIdle } from '../../hooks/useKeepAwake';
 import { useScanner } from '../../hooks/useScanner';
 import { RADIUS, SPACING, THEMES } from '../../theme/theme';
 import { ThemeContext } from '../../theme/useTheme';
@@ -37,11 +38,13 @@ function PanelMessage({ icon: Icon, title, message, children }) {
     );
 }
 
-function CameraPreview({ onBarcode }) {
+function CameraPreview({ outcome, onBarcode }) {
     const { t } = useTranslation();
     const { camera, links } = useServices();
     const isVisible = useIsVisible();
     const { status, reportFailure } = useCameraStatus(isVisible);
+    // A teacher who scans a queue does not touch the screen, which may lock after 30 s.
+    useKeepAwakeUntilIdle(outcome);
 
     if (status === 'unavailable') {
         return (
@@ -120,7 +123,7 @@ function ScannerPanel({ sessionId, roster, isOpen, onScanned }) {
                     message={t('attendance.scan.offlineHint')}
                 />
             )}
-            {isOpen && isOnline && <CameraPreview onBarcode={handleBarcode} />}
+            {isOpen && isOnline && <CameraPreview outcome={outcome} onBarcode={handleBarcode} />}
             {outcome && <ScanBanner outcome={outcome} name={roster[outcome.studentId]?.name} />}
         </Column>
     );

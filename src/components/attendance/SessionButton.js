@@ -3,6 +3,8 @@ import Play from 'lucide-react-native/icons/play';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../context/feedbackStore';
+import { useAction } from '../../hooks/useAction';
+import { useRefreshSummary } from '../../hooks/useSessions';
 import { useStartSession } from '../../hooks/useStartSession';
 import { formatList } from '../../utils/format';
 import Button from '../common/Button';
@@ -12,10 +14,13 @@ export default function SessionButton({ summary, ...buttonProps }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const startSession = useStartSession();
-    const { schoolClass, openSession, closedSession } = summary;
-    const label = t(openSession ? 'attendance.classes.resume' : 'attendance.classes.start');
+    const refreshSummary = useRefreshSummary();
+    const { schoolClass } = summary;
+    const isOpen = Boolean(summary.openSession);
+    const label = t(isOpen ? 'attendance.classes.resume' : 'attendance.classes.start');
 
-    async function openRegister() {
+    const opening = useAction(async () => {
+        const { openSession, closedSession } = isOpen ? summary : await refreshSummary(summary);
         const question = {
             title: t('attendance.classes.anotherTitle'),
             message: t('attendance.classes.anotherMessage'),
@@ -24,14 +29,15 @@ export default function SessionButton({ summary, ...buttonProps }) {
         if (openSession)
             navigation.navigate('Session', { classId: schoolClass.id, sessionId: openSession.id });
         else if (!closedSession || (await confirmAction(question))) await startSession(schoolClass);
-    }
+    });
 
     return (
         <Button
             label={label}
             accessibilityLabel={formatList([label, schoolClass.name])}
-            icon={openSession ? Play : ScanLine}
-            onPress={openRegister}
+            icon={isOpen ? Play : ScanLine}
+            isBusy={opening.isPending}
+            onPress={opening.run}
             {...buttonProps}
         />
     );

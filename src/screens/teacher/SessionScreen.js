@@ -31,6 +31,7 @@ const SEARCH_MIN_ROW_COUNT = 36;
 function RegisterList({ register, isLive, onMark, onScanned }) {
     const { t } = useTranslation();
     const { schoolClass, session, rows, counts } = register;
+    // The phone's clock decides only this. Once the scanner is shown, the server says when the day is over.
     const [hasScanner] = useState(isLive);
     const [selectedId, setSelectedId] = useState(null);
     const search = useSearch(rows, { minItemCount: SEARCH_MIN_ROW_COUNT });
@@ -42,7 +43,7 @@ function RegisterList({ register, isLive, onMark, onScanned }) {
                 <ScannerPanel
                     sessionId={session.id}
                     roster={schoolClass.roster}
-                    isOpen={isLive}
+                    isOpen={session.state === 'open'}
                     onScanned={onScanned}
                 />
             )}
