@@ -18,9 +18,9 @@ test('a workbook of 300 pupils fills 10 classes, and importing it again adds nob
     await chooseImportFile(admin, 'enrolment.xlsx', workbook);
     await expect(admin.getField('New classes: 10')).toBeVisible();
     expect(await school.store.query(allClasses)).toEqual([]);
-    await admin.getButton('Add 300 pupils').click();
+    await admin.getButton('Add 300 students').click();
 
-    await admin.getText('300 pupils added').waitFor();
+    await admin.getText('300 students added').waitFor();
     const classes = await school.store.query(allClasses);
     expect(classes.map(({ studentIds }) => studentIds.length)).toEqual(Array(10).fill(30));
 

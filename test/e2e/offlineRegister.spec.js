@@ -94,7 +94,7 @@ test('a register reopened eight days later syncs to its own day', async ({ openD
 
     await teacher.context.clock.setSystemTime(Date.now());
     await teacher.restartApp();
-    await expect(teacher.getText('3 pupils')).toBeVisible();
+    await expect(teacher.getText('3 students')).toBeVisible();
     await teacher.setOffline(false);
 
     await expectSynced(register, classroom);

@@ -70,7 +70,7 @@ test('a teacher keeps the records of a pupil who moved to another class', async 
     const toClassId = await school.addClass('Qaida 1');
     await moveStudent(school, students[0].studentId, { fromClassId: classId, toClassId });
     const teacher = await openDevice({ userId: teacherId, path: '/reports' });
-    await teacher.page.getByRole('radio', { name: 'Pupils' }).click();
+    await teacher.page.getByRole('radio', { name: 'Students' }).click();
     await teacher.getButton(/^Maryam Khan, Left/).click();
     await expect(getStat(teacher, 'Present', 1)).toBeVisible();
 });

@@ -168,9 +168,9 @@ test('a three-step path releases each step when the one before is approved', asy
         await teacher.getField(`Step ${index + 1}`).fill(title);
     }
     await teacher.getButton('Save path').click();
-    await teacher.getButton('Enrol pupils').click();
+    await teacher.getButton('Enrol students').click();
     await teacher.getButton('Enrol').click();
-    await expect(teacher.getText('2 pupils')).toBeVisible();
+    await expect(teacher.getText('2 students')).toBeVisible();
     await teacher.page.goto('/task-review');
 
     for (const title of stepTitles) {

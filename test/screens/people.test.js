@@ -69,14 +69,14 @@ describe('the student editor', () => {
     test('points out a namesake in the class', async () => {
         await renderEditor();
         await fillField('Full name', 'bilal osman');
-        expect(screen.getByText(/Hifz 2 already has a pupil with this name/)).toBeOnTheScreen();
+        expect(screen.getByText(/Hifz 2 already has a student with this name/)).toBeOnTheScreen();
     });
 
     test('explains a refusal and keeps the typed name', async () => {
         await renderEditor(rejectWith('people.limits.classStudents', { maximum: 300 }));
         await fillField('Full name', 'Hana Ali');
         await pressByRole('button', 'Save student');
-        expect(screen.getByText(/at most 300 pupils/)).toBeOnTheScreen();
+        expect(screen.getByText(/at most 300 students/)).toBeOnTheScreen();
         expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Hana Ali');
     });
 

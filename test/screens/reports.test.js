@@ -30,15 +30,15 @@ describe('Reports', () => {
 
     test('draws the chart with labelled axes', async () => {
         await renderScreen();
-        await pressByRole('radio', 'Pupils');
-        const chart = within(screen.getByLabelText(/^Bar chart: Attendance by pupil/));
+        await pressByRole('radio', 'Students');
+        const chart = within(screen.getByLabelText(/^Bar chart: Attendance by student/));
         expect(chart.getByText('75%')).toBeOnTheScreen();
         expect(chart.getByText('Bilal Osman')).toBeOnTheScreen();
     });
 
     test('a column header sorts from high to low, and then from low to high', async () => {
         await renderScreen();
-        await pressByRole('radio', 'Pupils');
+        await pressByRole('radio', 'Students');
         await pressButton('Sort by Rate');
         expect(listRowTitles()).toEqual(['Maryam Khan', 'Yusuf Ali', 'Bilal Osman']);
         await pressButton('Sort by Rate, now descending');
@@ -66,8 +66,8 @@ describe('Reports', () => {
         await renderScreen({ userId: 'admin' });
         await pressByRole('radio', 'Classes');
         expect(listRowLabels()).toEqual([
-            'Hifz 2, 3 pupils, Late 1, Absent 5, Rate 58%',
-            'Qaida 1, 1 pupil, Late 0, Absent 0, Rate 100%',
+            'Hifz 2, 3 students, Late 1, Absent 5, Rate 58%',
+            'Qaida 1, 1 student, Late 0, Absent 0, Rate 100%',
         ]);
     });
 

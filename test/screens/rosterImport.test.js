@@ -27,12 +27,12 @@ test('a likely duplicate is added only when ticked', async () => {
     await previewRoster(['Name,Class', 'Yusuf Ali,Fiqh']);
     expect(screen.getByRole('button', { name: 'Nobody new to add' })).toBeDisabled();
     await pressByRole('checkbox', /Yusuf Ali/);
-    expect(screen.getByRole('button', { name: 'Add 1 pupil' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Add 1 student' })).toBeEnabled();
 });
 
 test('pupils without a class join the class that the import was opened from', async () => {
     const importRoster = await previewRoster(['Aisha Noor'], `import-pupils?classId=${CLASS_ID}`);
-    await pressButton('Add 1 pupil');
+    await pressButton('Add 1 student');
     expect(importRoster.mock.calls[0][0].students).toMatchObject([
         { name: 'Aisha Noor', classNames: ['Hifz 2'] },
     ]);
@@ -41,7 +41,7 @@ test('pupils without a class join the class that the import was opened from', as
 test('a retry after a failure sends the same ids', async () => {
     const importRoster = await previewRoster(['Aisha Noor']);
     importRoster.mockRejectedValueOnce({ code: 'unavailable' });
-    await pressButton('Add 1 pupil');
-    await pressButton('Add 1 pupil');
+    await pressButton('Add 1 student');
+    await pressButton('Add 1 student');
     expect(importRoster.mock.calls[1]).toEqual(importRoster.mock.calls[0]);
 });

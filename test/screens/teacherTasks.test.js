@@ -79,8 +79,8 @@ describe('the Task Editor', () => {
         const { backend } = await renderStaffApp('edit-task');
         await typeText('Title', 'Read page 12');
         await pressByRole('radio', 'Next class');
-        await pressByRole('radio', 'Chosen pupils');
-        await pressButton('Pupils: Choose');
+        await pressByRole('radio', 'Chosen students');
+        await pressButton('Students: Choose');
         await pressByRole('checkbox', 'Yusuf Ali');
         await pressButton('Done');
 
