@@ -14,7 +14,11 @@ module.exports = {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: resolveAsset('icon.png'),
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    ios: {
+        bundleIdentifier: APPLICATION_ID,
+        supportsTablet: true,
+        infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
     android: {
         package: APPLICATION_ID,
         adaptiveIcon: { foregroundImage: resolveAsset('adaptive-icon.png'), backgroundColor: BRAND_COLOR },
@@ -24,6 +28,15 @@ module.exports = {
         blockedPermissions: ['android.permission.WRITE_SETTINGS'],
     },
     web: { favicon: resolveAsset('favicon.png'), lang: 'en-GB', output: 'single' },
+    locales: {
+        ar: {
+            ios: {
+                CFBundleDisplayName: 'رِحال',
+                NSCameraUsageDescription: 'يستخدم رِحال الكاميرا لمسح رموز حضور الطلاب.',
+            },
+            android: { app_name: 'رِحال' },
+        },
+    },
     plugins: [
         [
             'expo-camera',
@@ -46,6 +59,7 @@ module.exports = {
         '@react-native-community/datetimepicker',
         'expo-background-task',
         'expo-font',
-        'expo-localization',
+        // `supportsRTL` stays unset: on iOS it would reset the direction to the device's at each start.
+        ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ],
 };

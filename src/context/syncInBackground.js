@@ -11,6 +11,7 @@ import {
     listPrayerSources,
     listStudentSources,
 } from '../utils/notifications/reminderSources';
+import { activateSavedLanguage } from './appLanguage';
 import { deliverNotifications, setNotificationUser } from './notificationDelivery';
 import {
     applyNoticeChanges,
@@ -101,6 +102,7 @@ export async function syncInBackground(services) {
     const { auth, backend, pushGateway } = services;
     const { persist } = useNotificationStore;
     if (!persist.hasHydrated()) await waitForFirstEvent(persist.onFinishHydration);
+    await activateSavedLanguage();
     const userId = (await waitForFirstEvent(auth.watchUser))?.userId ?? null;
     await setNotificationUser(services, userId);
     if (!userId || (await pushGateway.register({ mayPrompt: false })) !== 'granted') return;

@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ErrorBoundary from '../components/common/ErrorBoundary';
 import { useViewer } from '../context/ViewerContext';
+import { getDirection } from '../i18n/i18n';
 import { useTheme } from '../theme/useTheme';
 import { buildLinking, getRoutes } from './routeTable';
 import TabNavigator from './TabNavigator';
@@ -39,6 +40,7 @@ export default function AppNavigator() {
         <NavigationContainer
             ref={navigationRef}
             onReady={() => setIsReady(true)}
+            direction={getDirection()}
             linking={linking}
             theme={navigationTheme}
             documentTitle={{ formatter: () => t('common.appName') }}

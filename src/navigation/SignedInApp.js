@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import LoadingScreen from '../components/common/LoadingScreen';
 import NotificationSync from '../components/notifications/NotificationSync';
 import { AccountContext } from '../context/AccountContext';
@@ -10,6 +11,7 @@ import { useServices } from '../context/ServicesContext';
 import ViewerSwitch from './ViewerSwitch';
 
 export default function SignedInApp({ userId }) {
+    const { language } = useTranslation().i18n;
     const services = useServices();
     const [account] = useState(() => createAccount(services, userId));
     const [{ isRestored, error }, setRestoration] = useState({});
@@ -36,7 +38,8 @@ export default function SignedInApp({ userId }) {
     if (!isRestored) return <LoadingScreen />;
     return (
         <AccountContext value={account}>
-            <QueryClientProvider client={account.queryCache.queryClient}>
+            {/* Remounting discards memoised text, and replans the notifications in the new language. */}
+            <QueryClientProvider key={language} client={account.queryCache.queryClient}>
                 <ViewerSwitch />
                 <NotificationSync />
             </QueryClientProvider>

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import LoadingScreen from '../components/common/LoadingScreen';
 import { ServicesContext, useServices } from '../context/ServicesContext';
+import { loadSignedInStrings } from '../i18n/i18n';
 
 async function loadSignedInApp(baseServices) {
     const [appModule, signedInServices] = await Promise.all([
         import('./SignedInApp'),
         baseServices.loadSignedInServices(),
+        loadSignedInStrings(),
     ]);
     return { SignedInApp: appModule.default, services: { ...baseServices, ...signedInServices } };
 }

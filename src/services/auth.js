@@ -6,6 +6,7 @@ import {
     signInWithEmailLink,
     signOut,
 } from 'firebase/auth';
+import i18n from '../i18n/i18n';
 import { authPersistence, getContinueUrl } from './authPlatform';
 
 export function createAuthService(firebaseApp, settings) {
@@ -13,8 +14,12 @@ export function createAuthService(firebaseApp, settings) {
     return {
         watchUser: (listener) =>
             onAuthStateChanged(auth, (user) => listener(user && { userId: user.uid, email: user.email })),
-        sendSignInLink: (email) =>
-            sendSignInLinkToEmail(auth, email, { url: getContinueUrl(settings), handleCodeInApp: true }),
+        sendSignInLink(email) {
+            // Selects the language of Firebase's e-mail template.
+            auth.languageCode = i18n.language;
+            const url = getContinueUrl(settings, i18n.language);
+            return sendSignInLinkToEmail(auth, email, { url, handleCodeInApp: true });
+        },
         isSignInLink(url) {
             try {
                 return isSignInWithEmailLink(auth, url);

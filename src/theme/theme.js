@@ -35,6 +35,29 @@ export const TYPOGRAPHY = {
     pill: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
 };
 
+// Inter has no Arabic glyphs, and a fallback font does not take the weight of a named face.
+const SYSTEM_FONT = Platform.select({ web: '"Noto Sans Arabic", system-ui, sans-serif' });
+
+const defineSystemStyle = (fontWeight, fontSize, lineHeight) => ({
+    fontFamily: SYSTEM_FONT,
+    fontWeight,
+    fontSize,
+    lineHeight,
+});
+
+/** Arabic needs taller lines, and letter spacing would break its joins. */
+export const ARABIC_TYPOGRAPHY = {
+    figure: defineSystemStyle('700', 36, 48),
+    title: defineSystemStyle('700', 24, 38),
+    stat: defineSystemStyle('700', 20, 30),
+    heading: defineSystemStyle('600', 18, 28),
+    label: defineSystemStyle('600', 15, 24),
+    body: defineSystemStyle('400', 15, 24),
+    caption: defineSystemStyle('400', 13, 20),
+    captionStrong: defineSystemStyle('600', 13, 20),
+    pill: defineSystemStyle('600', 12, 19),
+};
+
 const defineTone = (text, tint, fill) => ({ text, tint, fill });
 
 export const THEMES = {

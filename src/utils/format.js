@@ -1,8 +1,8 @@
 import { addDays, countDaysBetween, getClockTime, getDay } from '@rehal/functions/domain/time';
 import { format } from 'date-fns/format';
-import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
-import i18n from '../i18n/i18n';
+import { isolateText } from '../i18n/bidi';
+import i18n, { getDateLocale, getDirection } from '../i18n/i18n';
 
 const DAY_PATTERNS = {
     long: 'EEEE d MMMM',
@@ -21,7 +21,7 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Formats a 'YYYY-MM-DD' day. The device's time zone has no effect on the result. */
 export function formatDay(day, style = 'long') {
-    return format(parseISO(day), DAY_PATTERNS[style], { locale: enGB });
+    return format(parseISO(day), DAY_PATTERNS[style], { locale: getDateLocale() });
 }
 
 export function formatMonth(month) {
@@ -46,11 +46,17 @@ export function formatPercent(fraction) {
     return fraction === null ? '–' : `${Math.round(fraction * 100)}%`;
 }
 
+/** The parts follow the direction of the layout, whatever the script of each. */
+function joinParts(parts, separator) {
+    const isolatedParts = parts.length > 1 ? parts.map((part) => isolateText(part, getDirection())) : parts;
+    return isolatedParts.join(separator);
+}
+
 export function formatList(items) {
-    return items.join(i18n.t('common.listSeparator'));
+    return joinParts(items, i18n.t('common.listSeparator'));
 }
 
 /** Joins the parts of a subtitle, skipping empty ones. */
 export function joinDetails(...parts) {
-    return parts.filter(Boolean).join(' · ');
+    return joinParts(parts.filter(Boolean), ' · ');
 }

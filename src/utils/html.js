@@ -1,5 +1,5 @@
 import { escape as escapeHtml } from 'html-escaper';
-import i18n from '../i18n/i18n';
+import i18n, { getDirection } from '../i18n/i18n';
 
 class Markup {
     constructor(text) {
@@ -31,7 +31,7 @@ const BASE_STYLESHEET = `
 export function renderPrintDocument({ title, stylesheet, body }) {
     const styleElement = new Markup(`<style>${BASE_STYLESHEET}${stylesheet}</style>`);
     return html`<!doctype html>
-        <html lang="${i18n.language}" dir="${i18n.dir()}">
+        <html lang="${i18n.language}" dir="${getDirection()}">
             <head>
                 <meta charset="utf-8" />
                 <title>${title}</title>

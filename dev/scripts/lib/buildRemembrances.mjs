@@ -1,6 +1,27 @@
+import { getSurah } from '../../../functions/src/domain/memorisation/quran.js';
+
 const END_OF_VERSE_SIGN = '\u06dd';
 const NO_BREAK_SPACE = '\u00a0';
 const SURAHS_WITHOUT_OPENING_BASMALA = [1, 9];
+const ARABIC_COLLECTION_NAMES = {
+    'Abu Dawud': 'أبو داود',
+    Ahmad: 'أحمد',
+    'Al-Hakim': 'الحاكم',
+    Bukhari: 'البخاري',
+    'Ibn Hibban': 'ابن حبان',
+    'Ibn Majah': 'ابن ماجه',
+    Muslim: 'مسلم',
+    Tabarani: 'الطبراني',
+    Tirmidhi: 'الترمذي',
+};
+
+/** `reference` is a hadith collection with an optional number, such as 'Abu Dawud 5069'. */
+function translateReference(reference) {
+    const collection = reference.replace(/ \d+$/, '');
+    const arabicName = ARABIC_COLLECTION_NAMES[collection];
+    if (!arabicName) throw new Error(`Collection "${collection}" is not in ARABIC_COLLECTION_NAMES`);
+    return `رواه ${reference.replace(collection, arabicName)}`;
+}
 
 /** `verses` is '2:255' or '112:1-4'. `quranText` holds each surah's list of verses. */
 function buildQuranFields(verses, quranText) {
@@ -10,6 +31,7 @@ function buildQuranFields(verses, quranText) {
     return {
         arabic: verseTexts.join(`${NO_BREAK_SPACE}${END_OF_VERSE_SIGN} `),
         reference: `Qur’an ${verses.replace('-', '–')}`,
+        arabicReference: `${getSurah(surah).arabicName}: ${verses.split(':')[1].replace('-', '–')}`,
         ...(hasBasmala && { basmala: quranText[0][0] }),
     };
 }
@@ -26,6 +48,7 @@ export function buildRemembrances({ phrases, categories, quranText }) {
                 ...phrase,
                 ...(phrase.verses && buildQuranFields(phrase.verses, quranText)),
                 ...entryFields,
+                ...(entryFields.reference && { arabicReference: translateReference(entryFields.reference) }),
             };
         }),
     );

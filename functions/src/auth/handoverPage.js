@@ -1,4 +1,5 @@
 import { escape as escapeHtml } from 'html-escaper';
+import { HANDOVER_TEXTS } from './handoverTexts.js';
 
 const FORWARDED_PARAMETERS = ['apiKey', 'oobCode', 'mode'];
 
@@ -12,22 +13,22 @@ const STYLESHEET = `
     a { display: block; padding: 14px; border-radius: 12px; background: #245FBF; color: #FFF;
         font-weight: 600; text-decoration: none; }`;
 
-function renderDocument(content) {
-    return `<!doctype html><html lang="en-GB"><head><meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1"><title>Sign in to Rehal</title>
+function renderDocument({ language, direction, title }, content) {
+    return `<!doctype html><html lang="${language}" dir="${direction}"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title>
 <style>${STYLESHEET}</style></head><body><main>${content}</main></body></html>`;
 }
 
+/** `query.language` is the language of the app that asked for the link. */
 export function renderHandoverPage(query) {
+    const texts = HANDOVER_TEXTS.find(({ language }) => language === query.language) ?? HANDOVER_TEXTS[0];
     const entries = FORWARDED_PARAMETERS.map((name) => [name, query[name]]);
     if (!entries.every(([, value]) => typeof value === 'string' && value !== '')) {
-        const html = renderDocument(`<h1>This link is incomplete</h1>
-<p>Open Rehal and ask for a new sign-in link.</p>`);
-        return { statusCode: 400, html };
+        const content = `<h1>${texts.incompleteHeading}</h1><p>${texts.incompleteHint}</p>`;
+        return { statusCode: 400, html: renderDocument(texts, content) };
     }
     const appUrl = `rehal://sign-in?${new URLSearchParams(entries)}`;
-    const html = renderDocument(`<h1>Nearly there</h1><p>Finish signing in on this phone.</p>
-<a href="${escapeHtml(appUrl)}">Open Rehal</a>
-<p>If nothing happens, copy the link from the e-mail and choose “Paste the link” in Rehal.</p>`);
-    return { statusCode: 200, html };
+    const content = `<h1>${texts.heading}</h1><p>${texts.instruction}</p>
+<a href="${escapeHtml(appUrl)}">${texts.openApp}</a><p>${texts.pasteHint}</p>`;
+    return { statusCode: 200, html: renderDocument(texts, content) };
 }

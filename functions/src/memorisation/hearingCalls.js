@@ -7,7 +7,7 @@ import {
     NO_AWARD,
     POINTS_PER_VERSE,
 } from '../domain/memorisation/hearings.js';
-import { excludeVerses, getSurah } from '../domain/memorisation/quran.js';
+import { excludeVerses } from '../domain/memorisation/quran.js';
 import { recordHearingSchema, verifyVerseSchema } from '../domain/memorisation/schemas.js';
 import { applyHearing } from '../domain/memorisation/summary.js';
 import {
@@ -77,7 +77,7 @@ async function sendReviewNotice(transaction, { id, studentId, verdict, award }, 
         audience: getStudentAudience(studentId),
         titleKey: 'memorisation.notices.title',
         bodyKey: `memorisation.notices.${outcome}`,
-        values: { surah: getSurah(surah).name, count },
+        values: { surahNumber: surah, count },
         route: { name: 'Surah', params: { surah } },
     });
 }

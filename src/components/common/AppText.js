@@ -1,5 +1,6 @@
 import { Platform, StyleSheet, Text } from 'react-native';
-import { TYPOGRAPHY } from '../../theme/theme';
+import { isArabic } from '../../i18n/i18n';
+import { ARABIC_TYPOGRAPHY, TYPOGRAPHY } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 
 const MAX_FONT_SCALE = 2;
@@ -14,17 +15,20 @@ function getTextColor(theme, variant, tone) {
 /** `variant` is a key of TYPOGRAPHY. `tone` is a theme tone, 'primary' or 'secondary'. */
 export default function AppText({ variant = 'body', tone, isCentered = false, style, ...textProps }) {
     const color = getTextColor(useTheme(), variant, tone);
+    const variantStyles = isArabic() ? arabicVariantStyles : latinVariantStyles;
     return (
         <Text
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles[variant], isCentered ? styles.centered : styles.leading, { color }, style]}
+            style={[variantStyles[variant], isCentered ? styles.centered : styles.leading, { color }, style]}
             {...textProps}
         />
     );
 }
 
+const latinVariantStyles = StyleSheet.create(TYPOGRAPHY);
+const arabicVariantStyles = StyleSheet.create(ARABIC_TYPOGRAPHY);
+
 const styles = StyleSheet.create({
-    ...TYPOGRAPHY,
     centered: { textAlign: 'center' },
     // Aligns with the layout and not with the script, so an Arabic name lines up in an English list.
     leading: { textAlign: Platform.select({ web: 'start', default: 'left' }) },

@@ -6,6 +6,7 @@ import { parse } from 'date-fns/parse';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { LANGUAGES } from '../../i18n/languages';
 import { formatDay } from '../../utils/format';
 import Button from './Button';
 import Column from './Column';
@@ -22,7 +23,7 @@ const REFERENCE_DATE = new Date(2024, 0, 15);
  * Neither has a time zone. `min` and `max` bound a day.
  */
 export default function DateTimeField({ mode, value, onChange, min, max, ...frameProps }) {
-    const { t } = useTranslation();
+    const { t, i18n } = useTranslation();
     const [draftDate, setDraftDate] = useState(null);
     const toDate = (text) => (text ? parse(text, VALUE_PATTERNS[mode], REFERENCE_DATE) : undefined);
     const closePicker = () => setDraftDate(null);
@@ -58,6 +59,7 @@ export default function DateTimeField({ mode, value, onChange, min, max, ...fram
                     <Column isCentered>
                         <DateTimePicker
                             {...pickerProps}
+                            locale={LANGUAGES[i18n.language].localeTag}
                             display={mode === 'date' ? 'inline' : 'spinner'}
                             onValueChange={(event, date) => setDraftDate(date)}
                         />

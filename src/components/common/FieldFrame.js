@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { getDirection } from '../../i18n/i18n';
 import { FONTS, RADIUS, SPACING } from '../../theme/theme';
 import AppText from './AppText';
 import Column from './Column';
@@ -22,6 +23,14 @@ export default function FieldFrame({ label, isLabelHidden = false, hint, error, 
 const styles = StyleSheet.create({
     frame: { gap: 6 },
 });
+
+// Unlike Text, a TextInput on a phone does not swap left and right in a right-to-left layout.
+const inputAlignments = StyleSheet.create({ ltr: { textAlign: 'left' }, rtl: { textAlign: 'right' } });
+
+/** Aligns an input with the layout, whatever the script of its text. */
+export function getInputAlignment() {
+    return inputAlignments[getDirection()];
+}
 
 export const createFieldStyles = ({ colors, tones }) =>
     StyleSheet.create({

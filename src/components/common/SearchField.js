@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { LAYOUT } from '../../theme/theme';
 import { useStyles, useTheme } from '../../theme/useTheme';
-import { createFieldStyles } from './FieldFrame';
+import { createFieldStyles, getInputAlignment } from './FieldFrame';
 import IconButton from './IconButton';
 
 export default function SearchField({ label, value, onChange }) {
@@ -23,7 +23,7 @@ export default function SearchField({ label, value, onChange }) {
                 autoCorrect={false}
                 autoCapitalize="none"
                 enterKeyHint="search"
-                style={[fieldStyles.box, fieldStyles.text, styles.input]}
+                style={[fieldStyles.box, fieldStyles.text, getInputAlignment(), styles.input]}
             />
             <View aria-hidden style={styles.icon}>
                 <Search size={18} color={colors.secondaryText} />

@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput } from 'react-native';
 import { SPACING } from '../../theme/theme';
 import { useStyles, useTheme } from '../../theme/useTheme';
-import FieldFrame, { createFieldStyles } from './FieldFrame';
+import FieldFrame, { createFieldStyles, getInputAlignment } from './FieldFrame';
 
 export default function TextField({
     label,
@@ -28,6 +28,7 @@ export default function TextField({
                 style={[
                     fieldStyles.box,
                     fieldStyles.text,
+                    getInputAlignment(),
                     inputProps.multiline && styles.multiline,
                     error && fieldStyles.invalid,
                     style,

@@ -1,6 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { TEXT_SCALES, useReadingPreferencesStore } from '../../context/readingPreferencesStore';
+import { isArabic } from '../../i18n/i18n';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import RowGroup from '../common/RowGroup';
@@ -41,15 +42,17 @@ export default function CounterOptionsSheet({ canReset, onReset, onClose }) {
                 value={preferences.textSize}
                 onChange={(textSize) => useReadingPreferencesStore.setState({ textSize })}
             />
-            <RowGroup>
-                <SwitchRow
-                    title={t('remembrance.options.transliteration')}
-                    value={preferences.showsTransliteration}
-                    onChange={(showsTransliteration) =>
-                        useReadingPreferencesStore.setState({ showsTransliteration })
-                    }
-                />
-            </RowGroup>
+            {!isArabic() && (
+                <RowGroup>
+                    <SwitchRow
+                        title={t('remembrance.options.transliteration')}
+                        value={preferences.showsTransliteration}
+                        onChange={(showsTransliteration) =>
+                            useReadingPreferencesStore.setState({ showsTransliteration })
+                        }
+                    />
+                </RowGroup>
+            )}
         </Sheet>
     );
 }

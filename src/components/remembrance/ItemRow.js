@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/theme';
 import { formatList } from '../../utils/format';
+import { describeItem } from '../../utils/remembrance/describeItem';
 import { formatArabic } from '../../utils/remembrance/formatArabic';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -19,13 +20,14 @@ function getStatusTone(count, isCompleted) {
 export default function ItemRow({ item, count, isCompleted }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const { title, translation } = describeItem(item);
     const tone = getStatusTone(count, isCompleted);
     const values = { current: count, total: item.target };
     return (
         <Card
             edgeTone={tone}
             aria-label={formatList([
-                item.title,
+                title,
                 t(isCompleted ? 'remembrance.countCompleted' : 'remembrance.position', values),
             ])}
             onPress={() => navigation.navigate('RemembranceCounter', { itemId: item.id })}
@@ -33,7 +35,7 @@ export default function ItemRow({ item, count, isCompleted }) {
         >
             <Row>
                 <AppText variant="label" style={styles.title}>
-                    {item.title}
+                    {title}
                 </AppText>
                 <Pill
                     label={t('remembrance.fraction', values)}
@@ -44,9 +46,11 @@ export default function ItemRow({ item, count, isCompleted }) {
             <SacredText isQuran={Boolean(item.verses)} numberOfLines={1}>
                 {formatArabic(item)}
             </SacredText>
-            <AppText variant="caption" numberOfLines={1}>
-                {item.translation}
-            </AppText>
+            {translation ? (
+                <AppText variant="caption" numberOfLines={1}>
+                    {translation}
+                </AppText>
+            ) : null}
         </Card>
     );
 }

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TEXT_SCALES, useReadingPreferencesStore } from '../../context/readingPreferencesStore';
 import { SPACING, TYPOGRAPHY } from '../../theme/theme';
+import { describeItem } from '../../utils/remembrance/describeItem';
 import { formatArabic } from '../../utils/remembrance/formatArabic';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -14,6 +15,7 @@ const ARABIC_SIZES = { shortPhrase: 40, passage: 26 };
 export default function ItemText({ item }) {
     const { textSize, showsTransliteration } = useReadingPreferencesStore();
     const scrollRef = useRef(null);
+    const { title, reference, translation, transliteration } = describeItem(item);
     const scale = TEXT_SCALES[textSize];
     const arabicSize =
         item.arabic.length <= SHORT_PHRASE_MAX_LENGTH ? ARABIC_SIZES.shortPhrase : ARABIC_SIZES.passage;
@@ -32,20 +34,22 @@ export default function ItemText({ item }) {
                 contentContainerStyle={styles.content}
             >
                 <AppText role="heading" aria-level={2} variant="captionStrong" tone="blue" isCentered>
-                    {item.title}
+                    {title}
                 </AppText>
                 {item.basmala ? <SacredText {...arabicProps}>{item.basmala}</SacredText> : null}
                 <SacredText {...arabicProps}>{formatArabic(item)}</SacredText>
-                {showsTransliteration && (
+                {showsTransliteration && transliteration ? (
                     <AppText tone="secondary" isCentered style={bodyStyle}>
-                        {item.transliteration}
+                        {transliteration}
                     </AppText>
-                )}
-                <AppText isCentered style={bodyStyle}>
-                    {item.translation}
-                </AppText>
+                ) : null}
+                {translation ? (
+                    <AppText isCentered style={bodyStyle}>
+                        {translation}
+                    </AppText>
+                ) : null}
                 <AppText variant="caption" isCentered>
-                    {item.reference}
+                    {reference}
                 </AppText>
             </ScrollView>
         </Card>

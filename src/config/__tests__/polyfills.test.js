@@ -19,6 +19,12 @@ test.each([
     expect(toTimestamp(day, clockTime, timezone)).toBe(timestamp);
 });
 
+test('the phones’ PluralRules has the six Arabic forms', () => {
+    const rules = new Intl.PluralRules('ar');
+    const categories = [0, 1, 2, 3, 11, 100].map((count) => rules.select(count));
+    expect(categories).toEqual(['zero', 'one', 'two', 'few', 'many', 'other']);
+});
+
 test('an unknown time zone is refused', () => {
     expect(isTimeZone('Mars/Olympus')).toBe(false);
 });

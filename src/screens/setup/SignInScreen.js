@@ -6,6 +6,7 @@ import BrandMark from '../../components/common/BrandMark';
 import Button from '../../components/common/Button';
 import Column from '../../components/common/Column';
 import ScreenFrame from '../../components/common/ScreenFrame';
+import LanguageButtons from '../../components/language/LanguageButtons';
 import PrivacyButton from '../../components/privacy/PrivacyButton';
 import { useSignIn } from '../../hooks/useSignIn';
 import { LAYOUT } from '../../theme/theme';
@@ -47,6 +48,7 @@ export default function SignInScreen({ Footer }) {
             {signIn.step !== 'email' && (
                 <Button label={t('auth.changeEmail')} variant="plain" isCompact onPress={signIn.restart} />
             )}
+            <LanguageButtons />
             <PrivacyButton />
             {Footer && <Footer signIn={signIn} />}
         </ScreenFrame>

@@ -1,10 +1,17 @@
 import i18n from '../../i18n/i18n';
 import { formatList, joinDetails } from '../format';
+import { getSurahName } from '../memorisation/getSurahName';
 import { getFirstName } from '../names';
 import { getViewerKey } from '../viewers';
 import { listStudentAudiences } from './audiences';
 
-export function describeNotice({ titleKey, bodyKey, values }) {
+/** The server does not know the reader's language, so it sends a surah as `surahNumber`. */
+function localizeValues(values) {
+    return values?.surahNumber ? { ...values, surah: getSurahName(values.surahNumber) } : values;
+}
+
+export function describeNotice({ titleKey, bodyKey, values: storedValues }) {
+    const values = localizeValues(storedValues);
     // A newer server may send a key that this release lacks.
     const translate = (key, fallbackKey) =>
         i18n.t(key && i18n.exists(key, values) ? key : fallbackKey, values);

@@ -1,5 +1,5 @@
-import { getSurah } from '@rehal/functions/domain/memorisation/quran';
 import i18n from '../../i18n/i18n';
+import { getSurahName } from '../memorisation/getSurahName';
 
 const DESCRIBERS_BY_REASON = {
     attendance: ({ amount, detail }, enrolments) => ({
@@ -13,7 +13,7 @@ const DESCRIBERS_BY_REASON = {
         explanation: i18n.t('progress.history.task'),
     }),
     verse: ({ detail }) => ({
-        title: getSurah(detail.surah).name,
+        title: getSurahName(detail.surah),
         explanation: i18n.t('progress.history.verse', { count: detail.verseCount }),
     }),
     remembrance: ({ amount }) => ({

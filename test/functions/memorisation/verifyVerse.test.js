@@ -126,7 +126,7 @@ describe('verdicts', () => {
         expect(await school.store.get('notices', getReviewNoticeId(hearingId))).toMatchObject({
             audience: `s:${studentId}`,
             bodyKey: 'memorisation.notices.returned',
-            values: { surah: 'Al-Ikhlas', count: 1 },
+            values: { surahNumber: 112, count: 1 },
             route: { name: 'Surah', params: { surah: 112 } },
         });
     });

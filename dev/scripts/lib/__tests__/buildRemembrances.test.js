@@ -5,7 +5,15 @@ import categories from '../../../remembrances/categories.json';
 import phrases from '../../../remembrances/phrases.json';
 import { buildRemembrances } from '../buildRemembrances.mjs';
 
-const TEXT_FIELDS = ['title', 'arabic', 'transliteration', 'translation', 'reference'];
+const TEXT_FIELDS = [
+    'title',
+    'arabic',
+    'transliteration',
+    'translation',
+    'reference',
+    'arabicTitle',
+    'arabicReference',
+];
 const VOWEL_PATTERN = /[\u064b-\u0652]/;
 
 const listIdsWhere = (predicate) => items.filter(predicate).map(({ id }) => id);
