@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { getSurah } from '@rehal/functions/domain/memorisation/quran';
 import { useTranslation } from 'react-i18next';
+import { getSurahName } from '../../utils/memorisation/getSurahName';
 import { countSurahStatuses } from '../../utils/memorisation/verseCounts';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
@@ -25,7 +25,7 @@ export default function CurrentSurahs({ summary }) {
         .map(({ surah, status, count }) => (
             <RowGroup key={surah} edgeTone={VERSE_STATUS_STYLES[status].tone}>
                 <ListRow
-                    title={t('memorisation.list.continueSurah', { surah: getSurah(surah).name })}
+                    title={t('memorisation.list.continueSurah', { surah: getSurahName(surah) })}
                     subtitle={t(`memorisation.list.${status}`, { count })}
                     leading={<IconTile {...VERSE_STATUS_STYLES[status]} />}
                     onPress={() => navigation.navigate('Surah', { surah })}

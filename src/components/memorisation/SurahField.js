@@ -1,7 +1,7 @@
-import { getSurah } from '@rehal/functions/domain/memorisation/quran';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getSurahName } from '../../utils/memorisation/getSurahName';
 import { searchSurahs } from '../../utils/memorisation/searchSurahs';
 import CardList from '../common/CardList';
 import FieldButton from '../common/FieldButton';
@@ -51,7 +51,7 @@ export default function SurahField({ value, onChange, ...frameProps }) {
     return (
         <>
             <FieldButton
-                text={value && getSurah(value).name}
+                text={value && getSurahName(value)}
                 icon={ChevronDown}
                 onPress={() => setIsSheetOpen(true)}
                 {...frameProps}

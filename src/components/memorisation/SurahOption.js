@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { describeSurahExtent } from '../../utils/memorisation/describePassage';
+import { getSurahName } from '../../utils/memorisation/getSurahName';
 import CheckMark from '../common/CheckMark';
 import ListRow from '../common/ListRow';
 
@@ -9,7 +10,10 @@ export default function SurahOption({ surah, isChecked, ...rowProps }) {
     return (
         <ListRow
             aria-checked={isChecked}
-            title={t('memorisation.numberedSurah', surah)}
+            title={t('memorisation.numberedSurah', {
+                number: surah.number,
+                name: getSurahName(surah.number),
+            })}
             subtitle={describeSurahExtent(surah)}
             trailing={<CheckMark isChecked={isChecked} />}
             {...rowProps}

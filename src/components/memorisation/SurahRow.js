@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/theme';
 import { joinDetails } from '../../utils/format';
+import { getSurahName } from '../../utils/memorisation/getSurahName';
 import { countSurahStatuses, listBarSegments } from '../../utils/memorisation/verseCounts';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
@@ -11,8 +12,9 @@ import SacredText from '../common/SacredText';
 import Touchable from '../common/Touchable';
 import NumberTile from './NumberTile';
 
-export default function SurahRow({ summary, surah: { number, name, arabicName }, onPress }) {
+export default function SurahRow({ summary, surah: { number, arabicName }, onPress }) {
     const { t } = useTranslation();
+    const name = getSurahName(number);
     const counts = countSurahStatuses(summary, number);
     const progressText = t('memorisation.verifiedOfTotal', counts);
     const Container = onPress ? Touchable : View;
@@ -28,7 +30,7 @@ export default function SurahRow({ summary, surah: { number, name, arabicName },
                     <AppText variant="label">{name}</AppText>
                     <AppText variant="caption">{progressText}</AppText>
                 </Column>
-                <SacredText maxFontSizeMultiplier={1.2}>{arabicName}</SacredText>
+                {name !== arabicName && <SacredText maxFontSizeMultiplier={1.2}>{arabicName}</SacredText>}
             </Row>
             <ProgressBar label={name} segments={listBarSegments(counts)} />
         </Container>

@@ -1,9 +1,9 @@
-import { getSurah } from '@rehal/functions/domain/memorisation/quran';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useQuranText } from '../../hooks/useQuranText';
 import { SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
+import { getSurahName } from '../../utils/memorisation/getSurahName';
 import { getVerseKey } from '../../utils/memorisation/verseReferences';
 import AppText from '../common/AppText';
 import CardList from '../common/CardList';
@@ -69,7 +69,7 @@ export default function VerseList({ references, marking, ...listProps }) {
             <>
                 {showsName && (
                     <AppText variant="captionStrong" tone="blue" isCentered style={styles.surahName}>
-                        {getSurah(surah).name}
+                        {getSurahName(surah)}
                     </AppText>
                 )}
                 {showsBasmala && (

@@ -15,6 +15,7 @@ import { useViewer } from '../../context/ViewerContext';
 import { useToday } from '../../hooks/useClock';
 import { useMemorisationSummary, useVerseClaims } from '../../hooks/useMemorisation';
 import { describeSurahExtent, getVerseValues } from '../../utils/memorisation/describePassage';
+import { getSurahName } from '../../utils/memorisation/getSurahName';
 import { describeLastHeard } from '../../utils/memorisation/pupilActivity';
 import { parsePassageParams } from '../../utils/memorisation/routeParams';
 import { selectVerse } from '../../utils/memorisation/selection';
@@ -60,7 +61,8 @@ function ReturnNotes({ returns }) {
 }
 
 function SurahVerses({ surah, initialSelection }) {
-    const { number, name, arabicName } = surah;
+    const { number, arabicName } = surah;
+    const name = getSurahName(number);
     const result = useMemorisationSummary(useViewer().studentId);
     const summary = result.data;
     const { claimVerses, hasPendingClaim } = useVerseClaims(summary, number);
@@ -77,7 +79,7 @@ function SurahVerses({ surah, initialSelection }) {
         <Screen
             title={name}
             subtitle={describeSurahExtent(surah)}
-            action={<SacredText maxFontSizeMultiplier={1.2}>{arabicName}</SacredText>}
+            action={name !== arabicName && <SacredText maxFontSizeMultiplier={1.2}>{arabicName}</SacredText>}
             result={result}
             isScrollable={false}
             footer={

@@ -6,6 +6,7 @@ import {
 } from '@rehal/functions/domain/memorisation/quran';
 import i18n from '../../i18n/i18n';
 import { formatList, joinDetails } from '../format';
+import { getSurahName } from './getSurahName';
 
 const formatNumberRange = (first, last) => (first === last ? String(first) : `${first}–${last}`);
 
@@ -19,7 +20,7 @@ export function getVerseValues(verses) {
 }
 
 export function describeVerses(surah, verses) {
-    return i18n.t('memorisation.passage.verses', { surah: getSurah(surah).name, ...getVerseValues(verses) });
+    return i18n.t('memorisation.passage.verses', { surah: getSurahName(surah), ...getVerseValues(verses) });
 }
 
 /** For example "Al-Mulk, verses 1–10". */
@@ -29,8 +30,8 @@ export function describePassage(passage) {
 
 /** For example "Al-Mulk 1–10", or "Al-Mulk" for the whole surah. */
 export function describePassageBriefly({ surah, fromVerse, toVerse }) {
-    const { name, verseCount } = getSurah(surah);
-    if (fromVerse === 1 && toVerse === verseCount) return name;
+    const name = getSurahName(surah);
+    if (fromVerse === 1 && toVerse === getSurah(surah).verseCount) return name;
     return i18n.t('memorisation.passage.part', { surah: name, verses: formatRange({ fromVerse, toVerse }) });
 }
 
