@@ -8,12 +8,15 @@ const DAY_PATTERNS = {
     long: 'EEEE d MMMM',
     medium: 'EEE d MMM',
     short: 'd MMM',
+    axisLabel: 'd MMM',
     withYear: 'd MMMM yyyy',
     month: 'LLLL yyyy',
     weekday: 'EEEE',
     weekdayShort: 'EEE',
     weekdayNarrow: 'EEEEE',
 };
+// Arabic does not abbreviate the names of weekdays or months.
+const DAY_PATTERN_OVERRIDES = { ar: { medium: 'EEEE d MMM', axisLabel: 'd/M', weekdayShort: 'EEEE' } };
 const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 const REFERENCE_SUNDAY = '2023-12-31';
 
@@ -21,7 +24,8 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Formats a 'YYYY-MM-DD' day. The device's time zone has no effect on the result. */
 export function formatDay(day, style = 'long') {
-    return format(parseISO(day), DAY_PATTERNS[style], { locale: getDateLocale() });
+    const pattern = DAY_PATTERN_OVERRIDES[i18n.language]?.[style] ?? DAY_PATTERNS[style];
+    return format(parseISO(day), pattern, { locale: getDateLocale() });
 }
 
 export function formatMonth(month) {

@@ -1,9 +1,9 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
+import { UndoIcon } from '../common/directionalIcons';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 
@@ -14,7 +14,7 @@ export default function SessionFooter({ register, marking, onFinish }) {
     return (
         <Row gap="sm">
             <IconButton
-                icon={Undo2}
+                icon={UndoIcon}
                 label={t('common.undo')}
                 disabled={!marking.canUndo}
                 onPress={marking.undoLastAction}

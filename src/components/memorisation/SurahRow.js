@@ -24,7 +24,7 @@ export default function SurahRow({ summary, surah: { number, arabicName }, onPre
             onPress={onPress}
             style={styles.row}
         >
-            <Row>
+            <Row style={styles.names}>
                 <NumberTile number={number} tone={counts.verified === counts.total ? 'green' : 'grey'} />
                 <Column gap="none" isFlexible>
                     <AppText variant="label">{name}</AppText>
@@ -38,5 +38,6 @@ export default function SurahRow({ summary, surah: { number, arabicName }, onPre
 }
 
 const styles = StyleSheet.create({
+    names: { minHeight: 52 },
     row: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });

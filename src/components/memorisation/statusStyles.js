@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import { UndoIcon } from '../common/directionalIcons';
 
 /** In the legend's order. */
 export const VERSE_STATUS_STYLES = {
     verified: { tone: 'green', icon: CheckCheck },
     self_marked: { tone: 'blue', icon: Check },
     learning: { tone: 'amber', icon: Ellipsis },
-    returned: { tone: 'red', icon: Undo2 },
+    returned: { tone: 'red', icon: UndoIcon },
     not_started: { tone: 'grey', icon: null },
 };
 

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { getMirrorStyle } from '../../theme/getMirrorStyle';
 import { FONTS } from '../../theme/theme';
 import { useStyles, useTheme } from '../../theme/useTheme';
 import { formatPercent } from '../../utils/format';
@@ -15,7 +16,7 @@ const GAP_ITEM = { value: 0, frontColor: 'transparent' };
 function PlotLabel({ text, width, lineCount = 1 }) {
     const styles = useStyles(createStyles);
     return (
-        <View style={[styles.labelBox, { width }]}>
+        <View style={[styles.labelBox, getMirrorStyle(), { width }]}>
             <AppText isCentered allowFontScaling={false} numberOfLines={lineCount} style={styles.label}>
                 {text}
             </AppText>
@@ -51,42 +52,46 @@ export default function BarPlot({ bars, layout, isRate, grouping, height }) {
     // The library applies `initialSpacing` once on a phone and twice in a browser.
     const leadingSpacer = { ...GAP_ITEM, barWidth: layout.spacing / 2, spacing: 0 };
     return (
-        <BarChart
-            data={[leadingSpacer, ...bars.map(toChartItem)]}
-            width={layout.plotWidth}
-            height={height}
-            barWidth={layout.barWidth}
-            spacing={layout.spacing}
-            initialSpacing={0}
-            endSpacing={layout.spacing / 2}
-            rulesLength={layout.plotWidth}
-            xAxisLength={layout.plotWidth}
-            barBorderTopLeftRadius={4}
-            barBorderTopRightRadius={4}
-            maxValue={axisMaximum}
-            noOfSections={AXIS_SECTION_COUNT}
-            yAxisLabelSuffix={isRate ? '%' : ''}
-            yAxisLabelWidth={Y_AXIS_WIDTH}
-            yAxisTextStyle={styles.label}
-            yAxisThickness={0}
-            yAxisExtraHeight={LABEL_LINE_HEIGHT}
-            xAxisColor={colors.fieldBorder}
-            xAxisTextNumberOfLines={layout.labelLineCount}
-            rulesType="solid"
-            rulesColor={colors.line}
-            allowFontScaling={false}
-            disablePress
-            disableScroll={!layout.isScrollable}
-            showScrollIndicator={layout.isScrollable}
-            scrollToEnd={isTimeGrouping(grouping) && layout.isScrollable}
-            scrollAnimation={false}
-            nestedScrollEnabled
-        />
+        <View dir="ltr" style={[styles.plot, getMirrorStyle()]}>
+            <BarChart
+                data={[leadingSpacer, ...bars.map(toChartItem)]}
+                width={layout.plotWidth}
+                height={height}
+                barWidth={layout.barWidth}
+                spacing={layout.spacing}
+                initialSpacing={0}
+                endSpacing={layout.spacing / 2}
+                rulesLength={layout.plotWidth}
+                xAxisLength={layout.plotWidth}
+                barBorderTopLeftRadius={4}
+                barBorderTopRightRadius={4}
+                maxValue={axisMaximum}
+                noOfSections={AXIS_SECTION_COUNT}
+                yAxisLabelSuffix={isRate ? '%' : ''}
+                yAxisLabelWidth={Y_AXIS_WIDTH}
+                yAxisTextStyle={[styles.label, getMirrorStyle()]}
+                yAxisThickness={0}
+                yAxisExtraHeight={LABEL_LINE_HEIGHT}
+                xAxisColor={colors.fieldBorder}
+                xAxisTextNumberOfLines={layout.labelLineCount}
+                rulesType="solid"
+                rulesColor={colors.line}
+                allowFontScaling={false}
+                disablePress
+                disableScroll={!layout.isScrollable}
+                showScrollIndicator={layout.isScrollable}
+                scrollToEnd={isTimeGrouping(grouping) && layout.isScrollable}
+                scrollAnimation={false}
+                nestedScrollEnabled
+            />
+        </View>
     );
 }
 
 const createStyles = ({ colors }) =>
     StyleSheet.create({
+        // The library lays out only left to right, so the plot is flipped, and each label is flipped back.
+        plot: Platform.select({ web: {}, default: { direction: 'ltr' } }),
         labelBox: { alignSelf: 'center', paddingHorizontal: 3 },
         label: {
             fontFamily: FONTS.regular,

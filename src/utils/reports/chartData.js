@@ -17,7 +17,7 @@ const NAME_LABEL_WIDTH = 72;
 const VALUE_LABEL_WIDTH = 36;
 
 function getBarLabel(row, grouping) {
-    return grouping === 'day' ? formatDay(row.id, 'short') : getRowTitle(row, grouping);
+    return grouping === 'day' ? formatDay(row.id, 'axisLabel') : getRowTitle(row, grouping);
 }
 
 function listChartRows({ rows, grouping, range }) {
