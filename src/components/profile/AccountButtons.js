@@ -1,9 +1,9 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount';
 import { useSignOut } from '../../hooks/useSignOut';
 import Button from '../common/Button';
 import Column from '../common/Column';
+import { SignOutIcon } from '../common/directionalIcons';
 import SubmitFooter from '../common/SubmitFooter';
 
 export default function AccountButtons({ signOutVariant = 'secondary' }) {
@@ -14,7 +14,7 @@ export default function AccountButtons({ signOutVariant = 'secondary' }) {
         <Column gap="xs">
             <Button
                 label={t('profile.signOut')}
-                icon={LogOut}
+                icon={SignOutIcon}
                 variant={signOutVariant}
                 isBusy={signOut.isPending}
                 onPress={signOut.run}

@@ -1,6 +1,5 @@
 import { feedbackFormSchema } from '@rehal/functions/domain/tasks/schemas';
 import Check from 'lucide-react-native/icons/check';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useInstitutionClock } from '../../hooks/useInstitutionClock';
@@ -9,6 +8,7 @@ import { joinDetails } from '../../utils/format';
 import { describeReviewStatus, getDisplayStatus } from '../../utils/tasks/describeTask';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
+import { UndoIcon } from '../common/directionalIcons';
 import ErrorNotice from '../common/ErrorNotice';
 import FormField from '../common/FormField';
 import Notice from '../common/Notice';
@@ -61,7 +61,7 @@ function ReviewFooter({ assignment, form, onDone }) {
                 {isSubmitted && (
                     <Button
                         label={t('tasks.review.return')}
-                        icon={Undo2}
+                        icon={UndoIcon}
                         variant="danger"
                         requiresConnection
                         isBusy={returning.isPending}

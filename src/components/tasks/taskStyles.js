@@ -9,8 +9,8 @@ import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Route from 'lucide-react-native/icons/route';
 import Target from 'lucide-react-native/icons/target';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
+import { UndoIcon } from '../common/directionalIcons';
 
 const TYPE_ICONS = { reading: BookOpen, memorisation: BookMarked, written: PenLine, practice: Target };
 
@@ -19,7 +19,7 @@ export const STATUS_STYLES = {
     assigned: { tone: 'blue', icon: Minus },
     started: { tone: 'blue', icon: Play },
     overdue: { tone: 'red', icon: CircleAlert },
-    returned: { tone: 'red', icon: Undo2 },
+    returned: { tone: 'red', icon: UndoIcon },
     submitted: { tone: 'green', icon: Check },
     approved: { tone: 'green', icon: CheckCheck },
     missed: { tone: 'grey', icon: X },

@@ -12,6 +12,7 @@ import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import SectionHeader from '../../components/common/SectionHeader';
 import SegmentedControl from '../../components/common/SegmentedControl';
+import LanguageControl from '../../components/language/LanguageControl';
 import ProfileNotificationLinks from '../../components/notifications/ProfileNotificationLinks';
 import ViewerRow from '../../components/people/ViewerRow';
 import AccountButtons from '../../components/profile/AccountButtons';
@@ -87,6 +88,8 @@ export default function ProfileScreen({ navigation }) {
                 value={themeMode}
                 onChange={setThemeMode}
             />
+            <SectionHeader title={t('language.title')} />
+            <LanguageControl />
             <AccountButtons />
             {isEditingName && <NameSheet onClose={() => setIsEditingName(false)} />}
         </Screen>

@@ -7,6 +7,7 @@ import Column from '../../components/common/Column';
 import EmptyState from '../../components/common/EmptyState';
 import ScreenFrame from '../../components/common/ScreenFrame';
 import SubmitFooter from '../../components/common/SubmitFooter';
+import LanguageButtons from '../../components/language/LanguageButtons';
 import JoinOrCreateFields from '../../components/people/JoinOrCreateFields';
 import PrivacyButton from '../../components/privacy/PrivacyButton';
 import AccountButtons from '../../components/profile/AccountButtons';
@@ -39,6 +40,7 @@ function Welcome() {
                 </AppText>
             </Column>
             <JoinOrCreateFields setup={setup} />
+            <LanguageButtons />
             <PrivacyButton />
             <AccountButtons signOutVariant="plain" />
         </ScreenFrame>
