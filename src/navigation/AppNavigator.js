@@ -7,6 +7,7 @@ import { useViewer } from '../context/ViewerContext';
 import { getDirection } from '../i18n/i18n';
 import { useTheme } from '../theme/useTheme';
 import { buildLinking, getRoutes } from './routeTable';
+import SideBarLayout from './SideBarLayout';
 import TabNavigator from './TabNavigator';
 import { useNotificationTaps } from './useNotificationTaps';
 
@@ -45,7 +46,11 @@ export default function AppNavigator() {
             theme={navigationTheme}
             documentTitle={{ formatter: () => t('common.appName') }}
         >
-            <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+            <Stack.Navigator
+                screenOptions={SCREEN_OPTIONS}
+                screenLayout={renderScreenLayout}
+                layout={(props) => <SideBarLayout {...props} tabRoutes={routes.tabRoutes} />}
+            >
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 {routes.stackRoutes.map(({ name, component }) => (
                     <Stack.Screen key={name} name={name} component={component} />

@@ -8,20 +8,20 @@ import { RADIUS, SPACING } from '../theme/theme';
 import { useStyles, useTheme } from '../theme/useTheme';
 
 /** Tabs share the width by label length: in equal fifths of a 360 px screen, "Announcements" is cut off. */
-export default function TabBar({ state, navigation, insets, tabRoutes, isSideBar }) {
+export default function TabBar({ tabRoutes, selectedName, onSelect, insets, isSideBar = false }) {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const { tones } = useTheme();
 
-    function renderTab({ name, icon: Icon, labelKey }, index) {
-        const isSelected = state.index === index;
+    function renderTab({ name, icon: Icon, labelKey }) {
+        const isSelected = name === selectedName;
         const tone = isSelected ? 'blue' : 'grey';
         return (
             <Touchable
                 key={name}
                 role="tab"
                 aria-selected={isSelected}
-                onPress={() => navigation.navigate(name)}
+                onPress={() => onSelect(name)}
                 style={isSideBar ? [styles.sideTab, isSelected && styles.selectedSideTab] : styles.bottomTab}
             >
                 <Icon size={22} color={tones[tone].text} />
@@ -46,7 +46,7 @@ export default function TabBar({ state, navigation, insets, tabRoutes, isSideBar
         );
     }
     return (
-        <View style={[styles.sideBar, { paddingTop: insets.top }]}>
+        <View role="navigation" style={[styles.sideBar, { paddingTop: insets.top }]}>
             <Row style={styles.brand}>
                 <BrandMark size={36} />
                 <AppText variant="stat">{t('common.appName')}</AppText>

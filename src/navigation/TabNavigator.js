@@ -1,13 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 import Column from '../components/common/Column';
 import ErrorBoundary from '../components/common/ErrorBoundary';
 import BadgeCelebration from '../components/progress/BadgeCelebration';
 import RemembranceSync from '../components/remembrance/RemembranceSync';
 import { TabContext } from '../context/TabContext';
 import { useViewer } from '../context/ViewerContext';
-import { LAYOUT } from '../theme/theme';
+import { useIsWide } from '../hooks/useIsWide';
 import { getRoutes } from './routeTable';
 import TabBar from './TabBar';
 
@@ -30,14 +29,23 @@ const renderScreenLayout = ({ children }) => <TabScene>{children}</TabScene>;
 export default function TabNavigator() {
     const { view } = useViewer();
     const { tabRoutes } = getRoutes(view);
-    const isSideBar = useWindowDimensions().width >= LAYOUT.sideBarBreakpoint;
+    const hasSideBar = useIsWide();
+    const renderTabBar = ({ state, navigation, insets }) =>
+        hasSideBar ? null : (
+            <TabBar
+                tabRoutes={tabRoutes}
+                selectedName={state.routes[state.index].name}
+                onSelect={navigation.navigate}
+                insets={insets}
+            />
+        );
     return (
         <>
             <Tab.Navigator
                 backBehavior="history"
                 screenLayout={renderScreenLayout}
-                screenOptions={{ headerShown: false, tabBarPosition: isSideBar ? 'left' : 'bottom' }}
-                tabBar={(props) => <TabBar {...props} tabRoutes={tabRoutes} isSideBar={isSideBar} />}
+                screenOptions={{ headerShown: false }}
+                tabBar={renderTabBar}
             >
                 {tabRoutes.map(({ name, component }) => (
                     <Tab.Screen key={name} name={name} component={component} />
