@@ -24,6 +24,18 @@
             #root {
                 display: flex;
             }
+            /* The ring is inset, because lists and cards clip what lies outside them. */
+            :focus-visible {
+                outline: 2px solid #4a86e8;
+                outline-offset: -2px;
+            }
+            /* The white line separates the ring from a blue control. */
+            :is(button, [role='radio'], [role='checkbox']):focus-visible {
+                box-shadow: inset 0 0 0 4px #fff;
+            }
+            h1:focus-visible {
+                outline: none;
+            }
             @media (prefers-color-scheme: dark) {
                 body {
                     background: #0b1222;

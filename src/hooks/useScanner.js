@@ -53,7 +53,7 @@ export function useScanner(sessionId, onScanned) {
             const answer = await requestAnswer();
             const kind = answer.result === 'ok' ? answer.status : answer.result;
             haptics.playHaptic(HAPTICS_BY_KIND[kind]);
-            setOutcome({ ...answer, kind });
+            setOutcome((previous) => ({ ...answer, kind, index: previous ? previous.index + 1 : 0 }));
             if (answer.result === 'ok')
                 onScanned({ studentId: answer.studentId, entry: answer.entry, createdAt: Date.now() });
         },

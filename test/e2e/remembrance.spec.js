@@ -1,6 +1,7 @@
 import { getCountsId } from '../../functions/src/domain/remembrance/counts.js';
 import { addDays, getDay, getDayEnd, MINUTE_MS, toTimestamp } from '../../functions/src/domain/time.js';
 import { getCounter, getCounterValue, tapCounter } from '../support/browser/remembrance.js';
+import { getMiddayTimeZone } from '../support/midnights.js';
 import { completeItems } from '../support/remembrance.js';
 import { createClassroom } from '../support/school.js';
 import { expect, test } from './fixtures.js';
@@ -8,13 +9,7 @@ import { expect, test } from './fixtures.js';
 const COUNTER_PATH = '/remembrance/count/morning-al-ikhlas';
 const LONG_PRESS_MS = 1500;
 
-/** A zone in which it is now about noon, so that no test crosses the institution's midnight. */
-function getMiddayTimezone() {
-    const hoursBehindUtc = new Date().getUTCHours() - 12;
-    return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
-}
-
-async function createStudent(timezone = getMiddayTimezone()) {
+async function createStudent(timezone = getMiddayTimeZone()) {
     const { school, students } = await createClassroom({ timezone });
     return { school, ...students[0], today: getDay(school.now, timezone) };
 }

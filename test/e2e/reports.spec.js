@@ -4,18 +4,13 @@ import { listDays } from '../../functions/src/domain/time.js';
 import { startSession, takeRegister } from '../support/attendance.js';
 import { getStat } from '../support/browser/attendance.js';
 import { writeClassHistory } from '../support/classMonths.js';
+import { getMiddayTimeZone } from '../support/midnights.js';
 import { moveStudent } from '../support/people.js';
 import { createRandom } from '../support/random.js';
 import { createClassroom } from '../support/school.js';
 import { expect, test } from './fixtures.js';
 
 const ARABIC_NAME = 'عبد الله الحسن';
-
-/** A zone in which it is now about noon, so that no test runs across the institution's midnight. */
-function getMiddayTimeZone() {
-    const hoursBehindUtc = new Date().getUTCHours() - 12;
-    return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
-}
 
 function createClass(studentNames = ['Maryam Khan', ARABIC_NAME]) {
     return createClassroom({ studentNames, timezone: getMiddayTimeZone() });

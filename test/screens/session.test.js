@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { IDLE_TIMEOUT_MS } from '../../src/hooks/useKeepAwake';
 import {
     CLOSED_SESSION,
@@ -59,6 +60,17 @@ describe('scanning', () => {
         await showCode('iq1:abc');
         expect(screen.getByText(expectedText)).toBeOnTheScreen();
         expect(haptics.playHaptic.mock.calls).toEqual([[expectedHaptic]]);
+    });
+
+    test('each result is announced, also when its text repeats', async () => {
+        await renderSession({ calls: { scanQr: () => ({ result: 'already_marked', studentId: 'maryam' }) } });
+        AccessibilityInfo.announceForAccessibility.mockClear();
+        await showCode('iq1:first');
+        await showCode('iq1:second');
+        expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+            ['Maryam Khan, Already marked'],
+            ['Maryam Khan, Already marked'],
+        ]);
     });
 
     test('a code left in view is sent once', async () => {

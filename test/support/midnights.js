@@ -18,3 +18,9 @@ export const MIDNIGHTS = [
     defineMidnight('America/Los_Angeles', '2027-11-07', '-07:00'),
     defineMidnight('America/Los_Angeles', '2027-11-08', '-08:00'),
 ];
+
+/** A zone in which it is now about noon, so that no test runs across the institution's midnight. */
+export function getMiddayTimeZone() {
+    const hoursBehindUtc = new Date().getUTCHours() - 12;
+    return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}

@@ -40,11 +40,13 @@ function RegisterRow({
     const settledDetail = isMarked
         ? describeMethod({ method, markedAt, reason }, timezone)
         : t('attendance.session.tapToMark');
+    const detail = isPending ? t('common.waiting') : settledDetail;
     const openOptions = () => onOpenOptions(studentId);
     return (
         <Row gap="none" style={isMarked && { backgroundColor: tones[tone].tint + ROW_TINT_ALPHA }}>
             <Touchable
                 aria-label={formatList([name, t(`attendance.statuses.${status}`)])}
+                accessibilityHint={detail}
                 onPress={() =>
                     onMark({
                         studentId,
@@ -61,7 +63,7 @@ function RegisterRow({
                         {name}
                     </AppText>
                     <AppText variant="caption" tone={isPending ? 'amber' : undefined} numberOfLines={1}>
-                        {isPending ? t('common.waiting') : settledDetail}
+                        {detail}
                     </AppText>
                 </Column>
                 {isMarked && <StatusPill status={status} />}

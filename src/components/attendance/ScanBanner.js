@@ -3,9 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { RADIUS, SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { formatList } from '../../utils/format';
@@ -32,11 +32,7 @@ export default function ScanBanner({ outcome, name }) {
     const result = t(`attendance.scan.results.${outcome.kind}`, { points: outcome.points });
     const advice = tone === 'red' && t(`attendance.scan.advice.${outcome.kind}`);
     const lines = [name, result, advice].filter(Boolean);
-    const announcement = formatList(lines);
-
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(announcement);
-    }, [announcement, outcome]);
+    useScreenReaderMessage(formatList(lines));
 
     return (
         <Row role="alert" style={[styles.banner, { backgroundColor: tint }]}>

@@ -2,9 +2,10 @@ import { getAttendancePoints } from '@rehal/functions/domain/attendance/statuses
 import { getClockTime } from '@rehal/functions/domain/time';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useViewer } from '../../context/ViewerContext';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import AppText from '../common/AppText';
@@ -20,9 +21,9 @@ export default function ScanConfirmation({ scan }) {
     const { text, tint } = useTheme().tones[tone];
     const title = t(`attendance.myQr.confirmations.${scan.status}`);
 
+    useScreenReaderMessage(title);
     useEffect(() => {
         haptics.playHaptic('success');
-        AccessibilityInfo.announceForAccessibility(title);
     }, [haptics, title]);
 
     return (

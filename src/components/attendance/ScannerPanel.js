@@ -124,7 +124,10 @@ function ScannerPanel({ sessionId, roster, isOpen, onScanned }) {
                 />
             )}
             {isOpen && isOnline && <CameraPreview outcome={outcome} onBarcode={handleBarcode} />}
-            {outcome && <ScanBanner outcome={outcome} name={roster[outcome.studentId]?.name} />}
+            {/* The key remounts the alert, so that a result with unchanged text is announced again. */}
+            {outcome && (
+                <ScanBanner key={outcome.index} outcome={outcome} name={roster[outcome.studentId]?.name} />
+            )}
         </Column>
     );
 }

@@ -3,6 +3,7 @@ import { RADIUS, SPACING } from '../../theme/theme';
 import { useStyles } from '../../theme/useTheme';
 import Column from './Column';
 import Divider from './Divider';
+import { SCROLL_REGION_PROPS } from './keyboardProps';
 
 const getRecordId = (record) => record.id;
 
@@ -49,6 +50,7 @@ export default function CardList({
             initialNumToRender={12}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            {...SCROLL_REGION_PROPS}
             {...listProps}
         />
     );

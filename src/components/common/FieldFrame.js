@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { getDirection } from '../../i18n/i18n';
 import { FONTS, RADIUS, SPACING } from '../../theme/theme';
 import AppText from './AppText';
@@ -6,6 +7,7 @@ import Column from './Column';
 
 /** The label, hint and error around a control. Every field takes { label, value, onChange, error, hint }. */
 export default function FieldFrame({ label, isLabelHidden = false, hint, error, children }) {
+    useScreenReaderMessage(error && `${label}: ${error}`);
     return (
         <Column style={styles.frame}>
             {!isLabelHidden && <AppText variant="captionStrong">{label}</AppText>}

@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { LAYOUT, RADIUS, SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
@@ -8,10 +9,12 @@ import Touchable from './Touchable';
 
 export default function Notice({ message, tone = 'blue', icon: Icon = Info, actionLabel, onAction }) {
     const { colors, tones } = useTheme();
+    const isAlert = tone === 'red';
+    useScreenReaderMessage(isAlert && message);
     // The grey tint is too close to the page colour to read as a banner.
     const backgroundColor = tone === 'grey' ? colors.line : tones[tone].tint;
     return (
-        <Row gap="sm" role={tone === 'red' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor }]}>
+        <Row gap="sm" role={isAlert ? 'alert' : 'status'} style={[styles.notice, { backgroundColor }]}>
             <View aria-hidden>
                 <Icon size={18} color={tones[tone].text} />
             </View>

@@ -21,6 +21,7 @@ export default function ProgressBar({ label, segments }) {
     const percent = Math.round((segments[0].fraction ?? 0) * 100);
     return (
         <View
+            accessible
             role="progressbar"
             aria-label={label}
             aria-valuemin={0}

@@ -5,6 +5,7 @@ import { TabContext } from '../../context/TabContext';
 import { LAYOUT, SPACING } from '../../theme/theme';
 import { useStyles } from '../../theme/useTheme';
 import Column from './Column';
+import { SCROLL_REGION_PROPS } from './keyboardProps';
 
 /** The page column: clear of system bars and the keyboard, with `footer` always in view. */
 export default function ScreenFrame({
@@ -31,6 +32,7 @@ export default function ScreenFrame({
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={[styles.content, isCentered && styles.centered]}
+                        {...SCROLL_REGION_PROPS}
                     >
                         {children}
                     </ScrollView>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useIsOnline } from '../../context/deviceStore';
 import { TabContext } from '../../context/TabContext';
+import { useHeadingFocus } from '../../hooks/useHeadingFocus';
 import { SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
@@ -19,13 +20,16 @@ export default function ScreenHeader({ title, subtitle, action, isUpdating }) {
     const navigation = useNavigation();
     const isInTab = useContext(TabContext);
     const isOnline = useIsOnline();
+    const headingRef = useHeadingFocus();
     return (
         <Row style={[styles.header, isInTab && styles.tabHeader]}>
             {!isInTab && <IconButton icon={BackIcon} label={t('common.back')} onPress={navigation.goBack} />}
             <Column gap="none" isFlexible>
                 <Row gap="sm">
                     <AppText
+                        ref={headingRef}
                         role="heading"
+                        aria-level={1}
                         variant={isInTab ? 'title' : 'heading'}
                         numberOfLines={2}
                         maxFontSizeMultiplier={1.4}

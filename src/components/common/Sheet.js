@@ -1,20 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import {
-    KeyboardAvoidingView,
-    Modal,
-    Pressable,
-    ScrollView,
-    StyleSheet,
-    useWindowDimensions,
-    View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LAYOUT, RADIUS, SPACING } from '../../theme/theme';
+import { useIsWide } from '../../hooks/useIsWide';
+import { RADIUS, SPACING } from '../../theme/theme';
 import { useStyles } from '../../theme/useTheme';
 import AppText from './AppText';
 import Column from './Column';
 import IconButton from './IconButton';
+import { POINTER_ONLY_PROPS, SCROLL_REGION_PROPS } from './keyboardProps';
 import Row from './Row';
 import ToastHost from './ToastHost';
 
@@ -23,7 +17,7 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const insets = useSafeAreaInsets();
-    const isWide = useWindowDimensions().width >= LAYOUT.sideBarBreakpoint;
+    const isWide = useIsWide();
     return (
         <Modal
             transparent
@@ -43,11 +37,12 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
             >
                 <Pressable
                     aria-hidden
-                    tabIndex={-1}
                     onPress={() => onClose()}
                     style={StyleSheet.absoluteFill}
+                    {...POINTER_ONLY_PROPS}
                 />
                 <View
+                    onAccessibilityEscape={() => onClose()}
                     style={[
                         styles.sheet,
                         isWide && styles.wideSheet,
@@ -68,6 +63,7 @@ export default function Sheet({ title, subtitle, onClose, footer, isScrollable =
                         <ScrollView
                             keyboardShouldPersistTaps="handled"
                             contentContainerStyle={styles.content}
+                            {...SCROLL_REGION_PROPS}
                         >
                             {children}
                         </ScrollView>

@@ -1,6 +1,7 @@
 import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
 import { BRAND, SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
+import { POINTER_ONLY_PROPS, SWITCH_KEY_PROPS } from './keyboardProps';
 import ListRow from './ListRow';
 import Row from './Row';
 
@@ -12,7 +13,7 @@ export default function SwitchRow({ title, subtitle, leading, value, onChange })
     const { tones } = useTheme();
     return (
         <Row gap="xs" style={styles.row}>
-            <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} style={styles.label}>
+            <Pressable onPress={() => onChange(!value)} style={styles.label} {...POINTER_ONLY_PROPS}>
                 <ListRow title={title} subtitle={subtitle} leading={leading} />
             </Pressable>
             <Switch
@@ -22,6 +23,7 @@ export default function SwitchRow({ title, subtitle, leading, value, onChange })
                 thumbColor={BRAND.white}
                 trackColor={{ false: tones.grey.fill, true: tones.blue.fill }}
                 {...PLATFORM_PROPS}
+                {...SWITCH_KEY_PROPS}
             />
         </Row>
     );

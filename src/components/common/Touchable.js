@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { useDeviceStore } from '../../context/deviceStore';
 import { MOTION } from '../../theme/theme';
+import { CHOICE_KEY_PROPS } from './keyboardProps';
 
 /** The base of everything that can be tapped. */
 export default function Touchable({ style, disabled = false, role = 'button', ...pressableProps }) {
@@ -10,7 +11,8 @@ export default function Touchable({ style, disabled = false, role = 'button', ..
         pressed && !useDeviceStore.getState().prefersReducedMotion && styles.scaled,
         disabled && styles.disabled,
     ];
-    return <Pressable role={role} disabled={disabled} style={getStyle} {...pressableProps} />;
+    const keyProps = role === 'button' ? null : CHOICE_KEY_PROPS;
+    return <Pressable role={role} disabled={disabled} style={getStyle} {...keyProps} {...pressableProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { LAYOUT, RADIUS, SPACING } from '../../theme/theme';
 import { useStyles } from '../../theme/useTheme';
 import { describeBadgeRule, getBadgeTitle } from '../../utils/progress/describeBadge';
@@ -19,12 +20,12 @@ export default function CelebrationBanner({ badge }) {
     const insets = useSafeAreaInsets();
     const title = getBadgeTitle(badge);
     const announcement = t('progress.badges.announcement', { title });
+    useScreenReaderMessage(announcement);
 
     const entry = useSharedValue(0);
     useEffect(() => {
         // withSpring jumps to the end when the system asks for reduced motion.
         entry.set(withSpring(1, ENTRY_SPRING));
-        AccessibilityInfo.announceForAccessibility(announcement);
     }, [entry, announcement]);
     const bannerStyle = useAnimatedStyle(() => ({
         transform: [{ translateY: (entry.get() - 1) * ENTRY_OFFSET }],
@@ -35,7 +36,7 @@ export default function CelebrationBanner({ badge }) {
 
     return (
         <View testID="badge-celebration" style={[styles.overlay, { top: insets.top + SPACING.md }]}>
-            <Animated.View role="status" style={[styles.banner, bannerStyle]}>
+            <Animated.View role="alert" style={[styles.banner, bannerStyle]}>
                 <Animated.View style={starStyle}>
                     <BadgeStar badge={badge} size={64} />
                 </Animated.View>

@@ -6,6 +6,7 @@ import { describeItem } from '../../utils/remembrance/describeItem';
 import { formatArabic } from '../../utils/remembrance/formatArabic';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import { SCROLL_REGION_PROPS } from '../common/keyboardProps';
 import SacredText from '../common/SacredText';
 
 const SHORT_PHRASE_MAX_LENGTH = 30;
@@ -29,7 +30,7 @@ export default function ItemText({ item }) {
             <ScrollView
                 ref={scrollRef}
                 onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
-                tabIndex={0}
+                {...SCROLL_REGION_PROPS}
                 persistentScrollbar
                 contentContainerStyle={styles.content}
             >

@@ -32,7 +32,7 @@ function Welcome() {
         <ScreenFrame isCentered maxWidth={LAYOUT.formWidth} footer={footer}>
             <Column gap="xs" isCentered>
                 <BrandMark size={56} />
-                <AppText role="heading" variant="title" isCentered>
+                <AppText role="heading" aria-level={1} variant="title" isCentered>
                     {t('people.setup.title')}
                 </AppText>
                 <AppText variant="caption" isCentered>

@@ -19,7 +19,7 @@ export default function SignInScreen({ Footer }) {
             <Column gap="xl">
                 <Column gap="sm" isCentered>
                     <BrandMark />
-                    <AppText role="heading" variant="title">
+                    <AppText role="heading" aria-level={1} variant="title">
                         {t('common.appName')}
                     </AppText>
                     <AppText tone="secondary" isCentered>
