@@ -3,7 +3,7 @@ import { isArabic } from '../../i18n/i18n';
 import { ARABIC_TYPOGRAPHY, TYPOGRAPHY } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 function getTextColor(theme, variant, tone) {
     if (tone === 'primary') return theme.colors.text;

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDeviceStore } from '../../context/deviceStore';
 import { LAYOUT, RADIUS, SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
-import AppText from './AppText';
+import AppText, { MAX_FONT_SCALE } from './AppText';
 import Touchable from './Touchable';
 
 function getColors({ colors, tones }, variant) {
@@ -42,7 +42,12 @@ export default function Button({
             >
                 {isBusy && <ActivityIndicator aria-hidden size="small" color={color} />}
                 {!isBusy && Icon && <Icon size={18} color={color} />}
-                <AppText variant="label" isCentered style={[styles.label, { color }]}>
+                <AppText
+                    variant="label"
+                    isCentered
+                    maxFontSizeMultiplier={isCompact ? 1.4 : MAX_FONT_SCALE}
+                    style={[styles.label, { color }]}
+                >
                     {label}
                 </AppText>
             </Touchable>

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
 import Card from './Card';
@@ -18,13 +20,14 @@ export default function FigureCard({
     children,
 }) {
     const { colors } = useTheme();
+    const hasLargeText = useHasLargeText();
     return (
         <Card onPress={onPress}>
-            <Row>
+            <Row isWrapping={hasLargeText}>
                 <AppText testID={figureTestID} variant="figure" tone={tone} maxFontSizeMultiplier={1.3}>
                     {figure}
                 </AppText>
-                <Column gap="none" isFlexible>
+                <Column gap="none" isFlexible style={hasLargeText && styles.largeText}>
                     <AppText variant="label">{title}</AppText>
                     {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
                 </Column>
@@ -35,3 +38,7 @@ export default function FigureCard({
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    largeText: { minWidth: '80%' },
+});

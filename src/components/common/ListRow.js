@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
@@ -7,7 +8,7 @@ import Touchable from './Touchable';
 
 /**
  * `trailing` is drawn inside the tappable area, and defaults to a chevron when there is `onPress`.
- * `action` is a separate control beside that area.
+ * `action` is a separate control beside that area. `leading` must be decorative: large text takes its space.
  */
 export default function ListRow({
     title,
@@ -21,11 +22,12 @@ export default function ListRow({
     ...touchableProps
 }) {
     const { colors } = useTheme();
+    const hasLargeText = useHasLargeText();
     const content = (
         <>
-            {leading}
-            <View style={styles.text}>
-                <AppText variant="label" tone={titleTone} numberOfLines={2}>
+            {!hasLargeText && leading}
+            <View style={[styles.text, hasLargeText && styles.largeText]}>
+                <AppText variant="label" tone={titleTone} numberOfLines={hasLargeText ? 4 : 2}>
                     {title}
                 </AppText>
                 {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
@@ -37,7 +39,11 @@ export default function ListRow({
             )}
         </>
     );
-    const contentStyle = [styles.content, action && styles.contentBesideAction];
+    const contentStyle = [
+        styles.content,
+        action && styles.contentBesideAction,
+        hasLargeText && styles.wrapping,
+    ];
     return (
         <View style={[styles.row, style]}>
             {onPress ? (
@@ -64,6 +70,9 @@ const styles = StyleSheet.create({
         paddingVertical: 10,
     },
     contentBesideAction: { paddingEnd: SPACING.xs },
+    wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.xs },
     text: { flex: 1 },
+    // Leaves room for a chevron or a check mark, and pushes a pill to the next line.
+    largeText: { minWidth: '80%' },
     action: { paddingEnd: SPACING.sm },
 });

@@ -32,7 +32,7 @@ export default function ScreenHeader({ title, subtitle, action, isUpdating }) {
                         aria-level={1}
                         variant={isInTab ? 'title' : 'heading'}
                         numberOfLines={2}
-                        maxFontSizeMultiplier={1.4}
+                        maxFontSizeMultiplier={isInTab && action ? 1.1 : 1.4}
                         style={styles.title}
                     >
                         {title}

@@ -16,6 +16,7 @@ export default function SearchField({ label, value, onChange }) {
             <TextInput
                 role="searchbox"
                 aria-label={label}
+                maxFontSizeMultiplier={1.4}
                 placeholder={label}
                 placeholderTextColor={colors.secondaryText}
                 value={value}

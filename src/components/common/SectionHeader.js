@@ -8,13 +8,14 @@ import Row from './Row';
 export default function SectionHeader({ title, count, tone = 'blue', action }) {
     const { text } = useTheme().tones[tone];
     return (
-        <Row gap="sm" style={styles.header}>
+        <Row gap="sm" isWrapping={Boolean(action)} style={styles.header}>
             <View style={[styles.dash, { backgroundColor: text }]} />
             <AppText
                 role="heading"
                 aria-level={2}
                 variant="captionStrong"
                 tone="secondary"
+                maxFontSizeMultiplier={1.4}
                 style={styles.title}
             >
                 {title}

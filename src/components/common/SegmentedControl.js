@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { LAYOUT, RADIUS, SPACING } from '../../theme/theme';
 import { useStyles } from '../../theme/useTheme';
 import AppText from './AppText';
@@ -7,6 +8,7 @@ import Touchable from './Touchable';
 /** `options` is a list of { value, label }. `label` names the group for screen readers. */
 export default function SegmentedControl({ label, options, value, onChange }) {
     const styles = useStyles(createStyles);
+    const hasLargeText = useHasLargeText();
     return (
         <View role="radiogroup" aria-label={label} style={styles.track}>
             {options.map((option) => {
@@ -17,7 +19,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
                         role="radio"
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={styles.segment}
+                        style={[styles.segment, !hasLargeText && styles.equalWidth]}
                     >
                         <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
                             <AppText
@@ -35,15 +37,22 @@ export default function SegmentedControl({ label, options, value, onChange }) {
     );
 }
 
-const createStyles = ({ colors }) =>
+const createStyles = ({ colors, tones, isDark }) =>
     StyleSheet.create({
-        track: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.line },
-        segment: { flex: 1, minHeight: LAYOUT.touchTarget, padding: SPACING.xs },
+        track: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            borderRadius: RADIUS.control,
+            backgroundColor: colors.line,
+        },
+        segment: { flexGrow: 1, maxWidth: '100%', minHeight: LAYOUT.touchTarget, padding: SPACING.xs },
+        equalWidth: { flexBasis: 0 },
         thumb: {
             flexGrow: 1,
             justifyContent: 'center',
             padding: SPACING.xs,
             borderRadius: RADIUS.control - 3,
         },
-        selectedThumb: { backgroundColor: colors.card },
+        // The thumb is lighter than the track in both themes.
+        selectedThumb: { backgroundColor: isDark ? tones.grey.fill : colors.card },
     });

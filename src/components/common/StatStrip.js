@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/theme';
 import { useStyles } from '../../theme/useTheme';
 import AppText from './AppText';
@@ -7,6 +8,7 @@ import Card from './Card';
 /** `stats` is a list of { label, value, tone }. */
 export default function StatStrip({ stats }) {
     const styles = useStyles(createStyles);
+    const hasLargeText = useHasLargeText();
     return (
         <Card isPadded={false} style={styles.strip}>
             {stats.map(({ label, value, tone }, index) => (
@@ -15,7 +17,7 @@ export default function StatStrip({ stats }) {
                     accessible
                     role="group"
                     aria-label={`${label}: ${value}`}
-                    style={[styles.stat, index > 0 && styles.divided]}
+                    style={hasLargeText ? styles.largeStat : [styles.stat, index > 0 && styles.divided]}
                 >
                     <AppText variant="stat" tone={tone} isCentered>
                         {value}
@@ -31,7 +33,8 @@ export default function StatStrip({ stats }) {
 
 const createStyles = ({ colors }) =>
     StyleSheet.create({
-        strip: { flexDirection: 'row', paddingVertical: SPACING.md },
+        strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, paddingVertical: SPACING.md },
         stat: { flex: 1, paddingHorizontal: 2 },
+        largeStat: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },
         divided: { borderStartWidth: 1, borderStartColor: colors.line },
     });

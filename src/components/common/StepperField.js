@@ -33,6 +33,7 @@ export default function StepperField({ value, onChange, min = 0, max, step = 1, 
                 <TextInput
                     ref={inputRef}
                     aria-label={label}
+                    maxFontSizeMultiplier={1.4}
                     inputMode="numeric"
                     selectTextOnFocus
                     value={String(value ?? '')}

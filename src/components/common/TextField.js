@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput } from 'react-native';
 import { SPACING } from '../../theme/theme';
 import { useStyles, useTheme } from '../../theme/useTheme';
+import { MAX_FONT_SCALE } from './AppText';
 import FieldFrame, { createFieldStyles, getInputAlignment } from './FieldFrame';
 
 export default function TextField({
@@ -21,6 +22,7 @@ export default function TextField({
             <TextInput
                 ref={inputRef}
                 aria-label={label}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 aria-invalid={Boolean(error)}
                 value={value ?? ''}
                 onChangeText={onChange}

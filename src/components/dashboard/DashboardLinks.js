@@ -4,9 +4,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useViewer } from '../../context/ViewerContext';
 import { useToday } from '../../hooks/useClock';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatShortDate } from '../../utils/reports/formatRange';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -14,14 +15,12 @@ import Column from '../common/Column';
 import IconTile from '../common/IconTile';
 import Row from '../common/Row';
 
-const TWO_COLUMN_MAX_FONT_SCALE = 1.2;
-
 export default function DashboardLinks() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { timetableLastDay } = useViewer().institution;
     const today = useToday();
-    const hasTwoColumns = useWindowDimensions().fontScale <= TWO_COLUMN_MAX_FONT_SCALE;
+    const hasLargeText = useHasLargeText();
     const timetableHint =
         timetableLastDay >= today
             ? t('dashboard.links.timetableUntil', { day: formatShortDate(timetableLastDay) })
@@ -58,7 +57,7 @@ export default function DashboardLinks() {
                 <Card
                     key={route}
                     onPress={() => navigation.navigate(route)}
-                    style={hasTwoColumns ? styles.half : styles.whole}
+                    style={hasLargeText ? styles.whole : styles.half}
                 >
                     <IconTile icon={icon} />
                     <Column gap="none">

@@ -1,7 +1,8 @@
 import { listEarnedBadges, listLockedBadges } from '@rehal/functions/domain/progress/badges';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/theme';
 import { formatList } from '../../utils/format';
 import { describeBadgeDistance, getBadgeTitle } from '../../utils/progress/describeBadge';
@@ -15,11 +16,10 @@ import BadgeStar from './BadgeStar';
 
 // The whole Qur'an is 124 milestones, which would push the locked badges out of sight.
 const COLLAPSED_MILESTONE_COUNT = 4;
-const LARGE_FONT_SCALE = 1.3;
 
 function BadgeTile({ badge, onPress }) {
     const { t } = useTranslation();
-    const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+    const hasLargeText = useHasLargeText();
     const title = getBadgeTitle(badge);
     const status = badge.earnedAt ? t('progress.badges.earned') : describeBadgeDistance(badge);
     return (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/theme';
 import Column from '../common/Column';
 import Row from '../common/Row';
@@ -9,6 +10,8 @@ import PeriodField from './PeriodField';
 /** A null `classId` is every class. `periodState` is the result of usePeriod. */
 export default function ReportFilters({ classes, classId, onClassChange, periodState }) {
     const { t } = useTranslation();
+    const hasLargeText = useHasLargeText();
+    const fieldStyle = hasLargeText && styles.fullWidth;
     const classOptions = classes.map(({ id, name, isArchived }) => ({
         value: id,
         label: name,
@@ -16,8 +19,8 @@ export default function ReportFilters({ classes, classId, onClassChange, periodS
     }));
     const allClassesOption = { value: null, label: t('reports.allClasses') };
     return (
-        <Row gap="sm" style={styles.filters}>
-            <Column isFlexible>
+        <Row gap="sm" isWrapping={hasLargeText} style={styles.filters}>
+            <Column isFlexible style={fieldStyle}>
                 <SelectField
                     label={t('reports.columns.class')}
                     isLabelHidden
@@ -26,7 +29,7 @@ export default function ReportFilters({ classes, classId, onClassChange, periodS
                     onChange={onClassChange}
                 />
             </Column>
-            <Column isFlexible>
+            <Column isFlexible style={fieldStyle}>
                 <PeriodField {...periodState} />
             </Column>
         </Row>
@@ -35,4 +38,5 @@ export default function ReportFilters({ classes, classId, onClassChange, periodS
 
 const styles = StyleSheet.create({
     filters: { paddingHorizontal: SPACING.gutter },
+    fullWidth: { minWidth: '100%' },
 });
