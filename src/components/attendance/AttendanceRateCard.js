@@ -1,10 +1,13 @@
 import { getAttendanceRate } from '@rehal/functions/domain/attendance/statuses';
 import { useTranslation } from 'react-i18next';
+import { useViewer } from '../../context/ViewerContext';
+import { getRateTone } from '../../utils/attendance/getRateTone';
 import { formatPercent } from '../../utils/format';
 import FigureCard from '../common/FigureCard';
 
 export default function AttendanceRateCard({ counts, ...cardProps }) {
     const { t } = useTranslation();
+    const { institution } = useViewer();
     const { present = 0, late = 0, absent = 0 } = counts;
     const expectedCount = present + late + absent;
     const rate = getAttendanceRate(counts);
@@ -12,7 +15,7 @@ export default function AttendanceRateCard({ counts, ...cardProps }) {
     return (
         <FigureCard
             figure={formatPercent(rate)}
-            tone={rate ? 'green' : 'grey'}
+            tone={getRateTone(rate, institution)}
             title={t('attendance.rate')}
             subtitle={
                 rate === null

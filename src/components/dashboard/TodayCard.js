@@ -1,21 +1,16 @@
 import { getAttendanceRate } from '@rehal/functions/domain/attendance/statuses';
-import { getAttentionPercent, isBelowThreshold } from '@rehal/functions/domain/reports/attention';
 import { TREND_DAY_COUNT } from '@rehal/functions/domain/reports/dashboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useViewer } from '../../context/ViewerContext';
 import { SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
+import { getRateTone } from '../../utils/attendance/getRateTone';
 import { formatDay, formatList, formatPercent, joinDetails } from '../../utils/format';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import FigureCard from '../common/FigureCard';
 import Row from '../common/Row';
-
-function getRateTone(rate, institution) {
-    if (rate === null) return 'grey';
-    return isBelowThreshold(rate, getAttentionPercent(institution)) ? 'amber' : 'green';
-}
 
 /** Plain views, so that an administrator's first screen does not wait for the chart library. */
 function Trend({ trend, trendRate }) {

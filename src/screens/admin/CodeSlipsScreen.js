@@ -4,6 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import NoClasses from '../../components/attendance/NoClasses';
 import Avatar from '../../components/common/Avatar';
 import CardList from '../../components/common/CardList';
 import DataBoundary from '../../components/common/DataBoundary';
@@ -57,12 +58,9 @@ export default function CodeSlipsScreen({ route }) {
     );
     const empty = (
         <DataBoundary result={pupilsResult}>
-            {() => (
-                <EmptyState
-                    icon={KeyRound}
-                    title={t(schoolClass ? 'people.slips.empty' : 'people.noClasses')}
-                />
-            )}
+            {() =>
+                schoolClass ? <EmptyState icon={KeyRound} title={t('people.slips.empty')} /> : <NoClasses />
+            }
         </DataBoundary>
     );
     const footer = unheldPupils.length > 0 && (

@@ -5,6 +5,7 @@ import Button from '../../components/common/Button';
 import CardList from '../../components/common/CardList';
 import EmptyState from '../../components/common/EmptyState';
 import NoMatches from '../../components/common/NoMatches';
+import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import SectionHeader from '../../components/common/SectionHeader';
@@ -22,7 +23,7 @@ export default function MoveStudentsScreen({ route, navigation }) {
     const { t } = useTranslation();
     const fromClassId = route.params.classId;
     const result = useClass(fromClassId);
-    const otherClasses = (useClasses().data ?? []).filter(({ id }) => id !== fromClassId);
+    const otherClasses = useClasses().data?.filter(({ id }) => id !== fromClassId);
     const pupils = result.data ? listPupils(result.data) : [];
     const search = useSearch(pupils);
     const [toClassId, setToClassId] = useState(null);
@@ -38,13 +39,22 @@ export default function MoveStudentsScreen({ route, navigation }) {
 
     const header = pupils.length > 0 && (
         <>
-            <SelectField
-                label={t('people.move.target')}
-                hint={t(otherClasses.length > 0 ? 'people.move.historyHint' : 'people.move.noOtherClass')}
-                options={toOptions(otherClasses)}
-                value={toClassId}
-                onChange={setToClassId}
-            />
+            {otherClasses?.length === 0 ? (
+                <Notice
+                    tone="amber"
+                    message={t('people.move.noOtherClass')}
+                    actionLabel={t('attendance.classes.create')}
+                    onAction={() => navigation.navigate('ClassEditor')}
+                />
+            ) : (
+                <SelectField
+                    label={t('people.move.target')}
+                    hint={t('people.move.historyHint')}
+                    options={toOptions(otherClasses ?? [])}
+                    value={toClassId}
+                    onChange={setToClassId}
+                />
+            )}
             {search.isSearchable && (
                 <SearchField label={t('people.students.search')} {...search.fieldProps} />
             )}
