@@ -21,7 +21,7 @@ const SCOPES = [
     { className: 'Hifz 2', fromDay: '2025-08-28', toDay: '2025-10-16' },
     { className: 'Qaida 1', fromDay: '2025-09-09', toDay: '2025-09-21' },
 ];
-const LABEL_HEADERS = { day: 'Date', month: 'Month', student: 'Pupil', class: 'Class' };
+const LABEL_HEADERS = { day: 'Date', month: 'Month', student: 'Student', class: 'Class' };
 const TABLES = Object.keys(METRICS).flatMap((metricKey) =>
     Object.keys(LABEL_HEADERS).map((grouping) => [metricKey, grouping]),
 );
@@ -111,7 +111,7 @@ describe.each(SEEDS)('a random term with seed %i', (seed) => {
             const cells = parseCsv(buildRegisterGridCsv(report).content).flatMap((row) =>
                 TERM_DAYS.flatMap((day) =>
                     (row[day]?.split(', ') ?? []).map((status) =>
-                        [row.Pupil, row.Class, day, status.toLowerCase()].join(),
+                        [row.Student, row.Class, day, status.toLowerCase()].join(),
                     ),
                 ),
             );
