@@ -1,9 +1,11 @@
 import { toggleItem } from '@rehal/functions/domain/arrays';
+import ListX from 'lucide-react-native/icons/list-x';
 import { useTranslation } from 'react-i18next';
 import { useSearch } from '../../hooks/useSearch';
 import Button from './Button';
 import CardList from './CardList';
 import CheckMark from './CheckMark';
+import EmptyState from './EmptyState';
 import ListRow from './ListRow';
 import NoMatches from './NoMatches';
 import SearchField from './SearchField';
@@ -44,6 +46,7 @@ export default function OptionSheet({ title, options, value, onChange, isMultipl
             isScrollable={!isSearchable}
             footer={isMultiple && <Button label={t('common.done')} onPress={onClose} />}
         >
+            {options.length === 0 && <EmptyState icon={ListX} tone="grey" title={t('common.noOptions')} />}
             {isSearchable ? (
                 <CardList
                     items={matches}

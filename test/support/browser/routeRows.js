@@ -28,6 +28,7 @@ export const ROUTE_ROWS_BY_VIEW = {
         defineRow('Announcement', '/announcements/:announcementId'),
         defineRow('Profile', '/profile', 'profile.editName'),
         defineRow('Join', '/join'),
+        defineRow('Privacy', '/privacy'),
     ],
     teacher: [
         defineRow('Classes', '/classes'),
