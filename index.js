@@ -10,7 +10,7 @@ const { settings, missingNames } = readSettings();
 if (missingNames.length > 0) {
     registerRootComponent(createMissingSettingsApp(missingNames));
 } else {
-    const services = createServices(settings);
+    const services = createServices(settings, () => import('./src/signedIn'));
     defineBackgroundSync(services);
     registerRootComponent(createApp(services));
 }

@@ -7,21 +7,13 @@ import { getOrigin } from './emulatorAddresses';
 
 /** The app's real services, with each Firebase SDK pointed at its emulator. */
 export function createEmulatorServices() {
-    const services = createServices({
+    const settings = {
         firebase: { apiKey: 'emulator-api-key', projectId: PROJECT_ID },
         handoverUrl: `${getOrigin('functions')}/${PROJECT_ID}/us-central1/openApp`,
-    });
+    };
+    const services = createServices(settings, () => import('./signedIn'));
     // With the same options, initializeAuth returns the instance that the app made.
     const auth = initializeAuth(getApp(), { persistence: authPersistence });
     connectAuthEmulator(auth, getOrigin('auth'), { disableWarnings: true });
-    return {
-        ...services,
-        async loadSignedInServices() {
-            const [signedInServices] = await Promise.all([
-                services.loadSignedInServices(),
-                import('./connectDataEmulators'),
-            ]);
-            return signedInServices;
-        },
-    };
+    return services;
 }

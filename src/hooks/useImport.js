@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { ImportError } from '../utils/imports/importErrors';
+import { readFileTable, readTextTable } from '../utils/imports/readTable';
 import { useAction } from './useAction';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -15,10 +16,9 @@ function readWithChoices({ read, rows }, choices) {
 
 /**
  * The steps that both imports share: a picked file or pasted text becomes `source`, and is read again
- * whenever the user's `choices` change. `loadReader` resolves to the subject's (rows, choices) => reading.
- * The readers load on first use, which keeps them out of start-up.
+ * whenever the user's `choices` change. `read` is the subject's (rows, choices) => reading.
  */
-export function useImport(loadReader) {
+export function useImport(read) {
     const { files } = useServices();
     const [pastedText, setPastedText] = useState('');
     const [source, setSource] = useState(null);
@@ -28,10 +28,6 @@ export function useImport(loadReader) {
     const loading = useAction(async ({ isPasted }) => {
         const file = isPasted ? null : await files.pickFile();
         if (!isPasted && !file) return;
-        const [{ readFileTable, readTextTable }, read] = await Promise.all([
-            import('../utils/imports/readTable'),
-            loadReader(),
-        ]);
         const rows = isPasted ? readTextTable(pastedText) : await readFileTable(file.bytes);
         setChoices({});
         setSource({ fileName: file?.name ?? null, rows, read });

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useViewer } from '../context/ViewerContext';
 import { toFileName } from '../utils/csv';
+import { exportRecords } from '../utils/reports/recordsExport';
 import { useAction } from './useAction';
 import { useToday } from './useClock';
 
@@ -29,8 +30,6 @@ export function useRecordsExport() {
         });
 
     async function writeArchive(file, signal) {
-        // Loaded on demand, which keeps the ZIP library out of start-up.
-        const { exportRecords } = await import('../utils/reports/recordsExport');
         await exportRecords({
             callServer,
             institution,

@@ -52,8 +52,8 @@ export default function AppNavigator() {
                 layout={(props) => <SideBarLayout {...props} tabRoutes={routes.tabRoutes} />}
             >
                 <Stack.Screen name="Tabs" component={TabNavigator} />
-                {routes.stackRoutes.map(({ name, component }) => (
-                    <Stack.Screen key={name} name={name} component={component} />
+                {routes.stackRoutes.map(({ name, getComponent }) => (
+                    <Stack.Screen key={name} name={name} getComponent={getComponent} />
                 ))}
             </Stack.Navigator>
         </NavigationContainer>

@@ -4,12 +4,12 @@ import { ServicesContext, useServices } from '../context/ServicesContext';
 import { loadSignedInStrings } from '../i18n/i18n';
 
 async function loadSignedInApp(baseServices) {
-    const [appModule, signedInServices] = await Promise.all([
-        import('./SignedInApp'),
+    const [{ SignedInApp }, signedInServices] = await Promise.all([
+        baseServices.importSignedInModule(),
         baseServices.loadSignedInServices(),
         loadSignedInStrings(),
     ]);
-    return { SignedInApp: appModule.default, services: { ...baseServices, ...signedInServices } };
+    return { SignedInApp, services: { ...baseServices, ...signedInServices } };
 }
 
 /** Loads the signed-in code on demand, which keeps Firestore and the navigators out of the first download. */

@@ -47,8 +47,8 @@ export default function TabNavigator() {
                 screenOptions={{ headerShown: false }}
                 tabBar={renderTabBar}
             >
-                {tabRoutes.map(({ name, component }) => (
-                    <Tab.Screen key={name} name={name} component={component} />
+                {tabRoutes.map(({ name, getComponent }) => (
+                    <Tab.Screen key={name} name={name} getComponent={getComponent} />
                 ))}
             </Tab.Navigator>
             {view === 'student' && <RemembranceSync />}

@@ -1,5 +1,6 @@
-// A route is { name, path, component, views }, plus { icon, labelKey } if it can be a tab.
+// A route is { name, path, getComponent, views }, plus { icon, labelKey } if it can be a tab.
 // For a view that has it but not as a tab, it is a stack screen with a back button.
+// `getComponent` requires the screen on its first visit, so that start-up evaluates only one screen's modules.
 import announcements from './routes/announcements';
 import attendance from './routes/attendance';
 import home from './routes/home';

@@ -24,7 +24,7 @@ function PlotLabel({ text, width, lineCount = 1 }) {
     );
 }
 
-/** Draws listBars' result. It is the only module that imports the chart library, and is loaded on demand. */
+/** Draws listBars' result. It is the only module that imports the chart library. */
 export default function BarPlot({ bars, layout, isRate, grouping, height }) {
     const styles = useStyles(createStyles);
     const { colors, tones } = useTheme();

@@ -1,5 +1,4 @@
 import { getAttentionPercent } from '@rehal/functions/domain/reports/attention';
-import { useQuery } from '@tanstack/react-query';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,22 +8,11 @@ import { joinDetails } from '../../utils/format';
 import { getBarLayout, listBars, Y_AXIS_WIDTH } from '../../utils/reports/chartData';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
-import ErrorNotice from '../common/ErrorNotice';
+import BarPlot from './BarPlot';
 
 const INITIAL_WIDTH = 280;
 const PLOT_HEIGHTS = { narrow: 112, wide: 176 };
 const AXIS_LABELS_HEIGHT = 40;
-
-/** Unlike React.lazy, a query can be retried after a failed download. */
-function useBarPlotModule() {
-    return useQuery({
-        queryKey: [null, 'barPlotModule'],
-        queryFn: () => import('./BarPlot'),
-        staleTime: Infinity,
-        networkMode: 'always',
-        structuralSharing: false,
-    });
-}
 
 /** `rows` are the table's, which is also the chart's text alternative. */
 function ReportChart({ rows, range, metric, grouping }) {
@@ -32,8 +20,6 @@ function ReportChart({ rows, range, metric, grouping }) {
     const attentionPercent = getAttentionPercent(useViewer().institution);
     const height = useIsWide() ? PLOT_HEIGHTS.wide : PLOT_HEIGHTS.narrow;
     const [width, setWidth] = useState(INITIAL_WIDTH);
-    const plotModule = useBarPlotModule();
-    const BarPlot = plotModule.data?.default;
 
     const bars = listBars({ rows, metric, grouping, range, attentionPercent });
     const layout = getBarLayout({ barCount: bars.length, plotWidth: width - Y_AXIS_WIDTH, grouping });
@@ -53,7 +39,6 @@ function ReportChart({ rows, range, metric, grouping }) {
     return (
         <Column gap="xs">
             <AppText variant="caption">{yAxisTitle}</AppText>
-            <ErrorNotice error={plotModule.error} onRetry={plotModule.refetch} />
             <View
                 accessible
                 role="img"
@@ -63,17 +48,15 @@ function ReportChart({ rows, range, metric, grouping }) {
                 onLayout={updateWidth}
                 style={{ minHeight: height + AXIS_LABELS_HEIGHT }}
             >
-                {BarPlot && (
-                    <BarPlot
-                        key={grouping}
-                        bars={bars}
-                        layout={layout}
-                        isRate={metric.mainColumn.isRate}
-                        grouping={grouping}
-                        width={width}
-                        height={height}
-                    />
-                )}
+                <BarPlot
+                    key={grouping}
+                    bars={bars}
+                    layout={layout}
+                    isRate={metric.mainColumn.isRate}
+                    grouping={grouping}
+                    width={width}
+                    height={height}
+                />
             </View>
             <AppText variant="caption" isCentered>
                 {xAxisTitle}

@@ -1,14 +1,11 @@
 import { ROLES, STAFF_ROLES } from '@rehal/functions/domain/people/access';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import AnnouncementScreen from '../../screens/common/AnnouncementScreen';
-import AnnouncementsScreen from '../../screens/common/AnnouncementsScreen';
-import AnnouncementEditorScreen from '../../screens/teacher/AnnouncementEditorScreen';
 
 export default [
     {
         name: 'Announcements',
         path: 'announcements',
-        component: AnnouncementsScreen,
+        getComponent: () => require('../../screens/common/AnnouncementsScreen').default,
         views: ROLES,
         icon: Megaphone,
         labelKey: 'announcements.title',
@@ -16,13 +13,13 @@ export default [
     {
         name: 'Announcement',
         path: 'announcements/:announcementId',
-        component: AnnouncementScreen,
+        getComponent: () => require('../../screens/common/AnnouncementScreen').default,
         views: ROLES,
     },
     {
         name: 'AnnouncementEditor',
         path: 'edit-announcement/:announcementId?',
-        component: AnnouncementEditorScreen,
+        getComponent: () => require('../../screens/teacher/AnnouncementEditorScreen').default,
         views: STAFF_ROLES,
     },
 ];

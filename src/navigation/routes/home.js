@@ -1,15 +1,12 @@
 import { ROLES } from '@rehal/functions/domain/people/access';
 import Sun from 'lucide-react-native/icons/sun';
 import User from 'lucide-react-native/icons/user';
-import PrivacyScreen from '../../screens/common/PrivacyScreen';
-import ProfileScreen from '../../screens/common/ProfileScreen';
-import TodayScreen from '../../screens/student/TodayScreen';
 
 export default [
     {
         name: 'Today',
         path: 'today',
-        component: TodayScreen,
+        getComponent: () => require('../../screens/student/TodayScreen').default,
         views: ['student'],
         icon: Sun,
         labelKey: 'today.title',
@@ -17,10 +14,15 @@ export default [
     {
         name: 'Profile',
         path: 'profile',
-        component: ProfileScreen,
+        getComponent: () => require('../../screens/common/ProfileScreen').default,
         views: ROLES,
         icon: User,
         labelKey: 'profile.title',
     },
-    { name: 'Privacy', path: 'privacy', component: PrivacyScreen, views: ROLES },
+    {
+        name: 'Privacy',
+        path: 'privacy',
+        getComponent: () => require('../../screens/common/PrivacyScreen').default,
+        views: ROLES,
+    },
 ];

@@ -1,34 +1,38 @@
 import { ROLES, STAFF_ROLES } from '@rehal/functions/domain/people/access';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
-import PassageScreen from '../../screens/common/PassageScreen';
-import MemorisationScreen from '../../screens/student/MemorisationScreen';
-import MyDiaryScreen from '../../screens/student/MyDiaryScreen';
-import SurahScreen from '../../screens/student/SurahScreen';
-import ClaimReviewScreen from '../../screens/teacher/ClaimReviewScreen';
-import ClassMemorisationScreen from '../../screens/teacher/ClassMemorisationScreen';
-import HearingListScreen from '../../screens/teacher/HearingListScreen';
-import HearingScreen from '../../screens/teacher/HearingScreen';
-import MemorisationReviewScreen from '../../screens/teacher/MemorisationReviewScreen';
-import PupilMemorisationScreen from '../../screens/teacher/PupilMemorisationScreen';
-import StartingRecordScreen from '../../screens/teacher/StartingRecordScreen';
 
 export default [
     {
         name: 'Memorisation',
         path: 'memorisation',
-        component: MemorisationScreen,
+        getComponent: () => require('../../screens/student/MemorisationScreen').default,
         views: ['student'],
         icon: BookOpen,
         labelKey: 'memorisation.title',
     },
-    { name: 'Surah', path: 'surahs/:surah', component: SurahScreen, views: ['student'] },
-    { name: 'Passage', path: 'surahs/:surah/text', component: PassageScreen, views: ROLES },
-    { name: 'MyDiary', path: 'my-diary', component: MyDiaryScreen, views: ['student'] },
+    {
+        name: 'Surah',
+        path: 'surahs/:surah',
+        getComponent: () => require('../../screens/student/SurahScreen').default,
+        views: ['student'],
+    },
+    {
+        name: 'Passage',
+        path: 'surahs/:surah/text',
+        getComponent: () => require('../../screens/common/PassageScreen').default,
+        views: ROLES,
+    },
+    {
+        name: 'MyDiary',
+        path: 'my-diary',
+        getComponent: () => require('../../screens/student/MyDiaryScreen').default,
+        views: ['student'],
+    },
     {
         name: 'MemorisationReview',
         path: 'review',
-        component: MemorisationReviewScreen,
+        getComponent: () => require('../../screens/teacher/MemorisationReviewScreen').default,
         views: STAFF_ROLES,
         icon: BookOpenCheck,
         labelKey: 'memorisation.review.title',
@@ -36,27 +40,37 @@ export default [
     {
         name: 'ClaimReview',
         path: 'review/pupils/:studentId/claims/:surah',
-        component: ClaimReviewScreen,
+        getComponent: () => require('../../screens/teacher/ClaimReviewScreen').default,
         views: STAFF_ROLES,
     },
-    { name: 'HearingList', path: 'review/pupils', component: HearingListScreen, views: STAFF_ROLES },
-    { name: 'Hearing', path: 'review/pupils/:studentId/hear', component: HearingScreen, views: STAFF_ROLES },
+    {
+        name: 'HearingList',
+        path: 'review/pupils',
+        getComponent: () => require('../../screens/teacher/HearingListScreen').default,
+        views: STAFF_ROLES,
+    },
+    {
+        name: 'Hearing',
+        path: 'review/pupils/:studentId/hear',
+        getComponent: () => require('../../screens/teacher/HearingScreen').default,
+        views: STAFF_ROLES,
+    },
     {
         name: 'PupilMemorisation',
         path: 'review/pupils/:studentId',
-        component: PupilMemorisationScreen,
+        getComponent: () => require('../../screens/teacher/PupilMemorisationScreen').default,
         views: STAFF_ROLES,
     },
     {
         name: 'StartingRecord',
         path: 'review/pupils/:studentId/starting-record',
-        component: StartingRecordScreen,
+        getComponent: () => require('../../screens/teacher/StartingRecordScreen').default,
         views: STAFF_ROLES,
     },
     {
         name: 'ClassMemorisation',
         path: 'review/class-progress',
-        component: ClassMemorisationScreen,
+        getComponent: () => require('../../screens/teacher/ClassMemorisationScreen').default,
         views: STAFF_ROLES,
     },
 ];

@@ -1,13 +1,16 @@
 import { ROLES } from '@rehal/functions/domain/people/access';
-import NotificationSettingsScreen from '../../screens/common/NotificationSettingsScreen';
-import NoticesScreen from '../../screens/student/NoticesScreen';
 
 export default [
-    { name: 'Notices', path: 'notifications', component: NoticesScreen, views: ['student'] },
+    {
+        name: 'Notices',
+        path: 'notifications',
+        getComponent: () => require('../../screens/student/NoticesScreen').default,
+        views: ['student'],
+    },
     {
         name: 'NotificationSettings',
         path: 'notification-settings',
-        component: NotificationSettingsScreen,
+        getComponent: () => require('../../screens/common/NotificationSettingsScreen').default,
         views: ROLES,
     },
 ];

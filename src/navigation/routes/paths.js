@@ -1,17 +1,28 @@
 import { STAFF_ROLES } from '@rehal/functions/domain/people/access';
-import MyPathScreen from '../../screens/student/MyPathScreen';
-import PathEditorScreen from '../../screens/teacher/PathEditorScreen';
-import PathEnrolmentScreen from '../../screens/teacher/PathEnrolmentScreen';
-import PathScreen from '../../screens/teacher/PathScreen';
 
 export default [
-    { name: 'Path', path: 'paths/:pathId', component: PathScreen, views: STAFF_ROLES },
+    {
+        name: 'Path',
+        path: 'paths/:pathId',
+        getComponent: () => require('../../screens/teacher/PathScreen').default,
+        views: STAFF_ROLES,
+    },
     {
         name: 'PathEnrolment',
         path: 'paths/:pathId/:studentId',
-        component: PathEnrolmentScreen,
+        getComponent: () => require('../../screens/teacher/PathEnrolmentScreen').default,
         views: STAFF_ROLES,
     },
-    { name: 'PathEditor', path: 'edit-path/:pathId?', component: PathEditorScreen, views: STAFF_ROLES },
-    { name: 'MyPath', path: 'my-paths/:pathId', component: MyPathScreen, views: ['student'] },
+    {
+        name: 'PathEditor',
+        path: 'edit-path/:pathId?',
+        getComponent: () => require('../../screens/teacher/PathEditorScreen').default,
+        views: STAFF_ROLES,
+    },
+    {
+        name: 'MyPath',
+        path: 'my-paths/:pathId',
+        getComponent: () => require('../../screens/student/MyPathScreen').default,
+        views: ['student'],
+    },
 ];

@@ -1,15 +1,18 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import PointsHistoryScreen from '../../screens/student/PointsHistoryScreen';
-import ProgressScreen from '../../screens/student/ProgressScreen';
 
 export default [
     {
         name: 'Progress',
         path: 'progress',
-        component: ProgressScreen,
+        getComponent: () => require('../../screens/student/ProgressScreen').default,
         views: ['student'],
         icon: Trophy,
         labelKey: 'progress.title',
     },
-    { name: 'PointsHistory', path: 'progress/points', component: PointsHistoryScreen, views: ['student'] },
+    {
+        name: 'PointsHistory',
+        path: 'progress/points',
+        getComponent: () => require('../../screens/student/PointsHistoryScreen').default,
+        views: ['student'],
+    },
 ];

@@ -1,13 +1,10 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import RemembranceCategoryScreen from '../../screens/student/RemembranceCategoryScreen';
-import RemembranceCounterScreen from '../../screens/student/RemembranceCounterScreen';
-import RemembranceScreen from '../../screens/student/RemembranceScreen';
 
 export default [
     {
         name: 'Remembrance',
         path: 'remembrance',
-        component: RemembranceScreen,
+        getComponent: () => require('../../screens/student/RemembranceScreen').default,
         views: ['student'],
         icon: Sparkles,
         labelKey: 'remembrance.title',
@@ -15,13 +12,13 @@ export default [
     {
         name: 'RemembranceCategory',
         path: 'remembrance/:category',
-        component: RemembranceCategoryScreen,
+        getComponent: () => require('../../screens/student/RemembranceCategoryScreen').default,
         views: ['student'],
     },
     {
         name: 'RemembranceCounter',
         path: 'remembrance/count/:itemId',
-        component: RemembranceCounterScreen,
+        getComponent: () => require('../../screens/student/RemembranceCounterScreen').default,
         views: ['student'],
     },
 ];

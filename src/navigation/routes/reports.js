@@ -1,17 +1,12 @@
 import { STAFF_ROLES } from '@rehal/functions/domain/people/access';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import DashboardScreen from '../../screens/admin/DashboardScreen';
-import RecordsExportScreen from '../../screens/admin/RecordsExportScreen';
-import ParentReportsScreen from '../../screens/teacher/ParentReportsScreen';
-import ReportsScreen from '../../screens/teacher/ReportsScreen';
-import StudentScreen from '../../screens/teacher/StudentScreen';
 
 export default [
     {
         name: 'Dashboard',
         path: 'dashboard',
-        component: DashboardScreen,
+        getComponent: () => require('../../screens/admin/DashboardScreen').default,
         views: ['admin'],
         icon: LayoutDashboard,
         labelKey: 'dashboard.title',
@@ -19,12 +14,27 @@ export default [
     {
         name: 'Reports',
         path: 'reports',
-        component: ReportsScreen,
+        getComponent: () => require('../../screens/teacher/ReportsScreen').default,
         views: STAFF_ROLES,
         icon: ChartColumn,
         labelKey: 'reports.title',
     },
-    { name: 'Student', path: 'reports/students/:studentId', component: StudentScreen, views: STAFF_ROLES },
-    { name: 'ParentReports', path: 'reports/parents', component: ParentReportsScreen, views: STAFF_ROLES },
-    { name: 'RecordsExport', path: 'reports/export', component: RecordsExportScreen, views: ['admin'] },
+    {
+        name: 'Student',
+        path: 'reports/students/:studentId',
+        getComponent: () => require('../../screens/teacher/StudentScreen').default,
+        views: STAFF_ROLES,
+    },
+    {
+        name: 'ParentReports',
+        path: 'reports/parents',
+        getComponent: () => require('../../screens/teacher/ParentReportsScreen').default,
+        views: STAFF_ROLES,
+    },
+    {
+        name: 'RecordsExport',
+        path: 'reports/export',
+        getComponent: () => require('../../screens/admin/RecordsExportScreen').default,
+        views: ['admin'],
+    },
 ];

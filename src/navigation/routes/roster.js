@@ -1,5 +1,8 @@
-import RosterImportScreen from '../../screens/admin/RosterImportScreen';
-
 export default [
-    { name: 'RosterImport', path: 'import-pupils', component: RosterImportScreen, views: ['admin'] },
+    {
+        name: 'RosterImport',
+        path: 'import-pupils',
+        getComponent: () => require('../../screens/admin/RosterImportScreen').default,
+        views: ['admin'],
+    },
 ];

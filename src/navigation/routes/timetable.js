@@ -1,12 +1,14 @@
-import TimetableImportScreen from '../../screens/admin/TimetableImportScreen';
-import TimetableScreen from '../../screens/admin/TimetableScreen';
-
 export default [
-    { name: 'Timetable', path: 'prayer-times', component: TimetableScreen, views: ['admin'] },
+    {
+        name: 'Timetable',
+        path: 'prayer-times',
+        getComponent: () => require('../../screens/admin/TimetableScreen').default,
+        views: ['admin'],
+    },
     {
         name: 'TimetableImport',
         path: 'import-prayer-times',
-        component: TimetableImportScreen,
+        getComponent: () => require('../../screens/admin/TimetableImportScreen').default,
         views: ['admin'],
     },
 ];

@@ -5,12 +5,11 @@ import RosterPreview from '../../components/roster/RosterPreview';
 import { showToast } from '../../context/feedbackStore';
 import { useInvalidateFetchedData } from '../../hooks/useFetchedData';
 import { useImport } from '../../hooks/useImport';
-
-const loadReader = async () => (await import('../../utils/rosterImport/readRoster')).readRoster;
+import { readRoster } from '../../utils/rosterImport/readRoster';
 
 export default function RosterImportScreen({ route, navigation }) {
     const { t } = useTranslation();
-    const importer = useImport(loadReader);
+    const importer = useImport(readRoster);
     const invalidateFetchedData = useInvalidateFetchedData();
 
     function finishImport(count) {

@@ -6,14 +6,12 @@ import TimetablePreview from '../../components/timetable/TimetablePreview';
 import { showToast } from '../../context/feedbackStore';
 import { useImport } from '../../hooks/useImport';
 import { useVisibleMonth } from '../../hooks/useTimetable';
+import { readTimetable } from '../../utils/timetable/readTimetable';
 
 export default function TimetableImportScreen({ route, navigation }) {
     const { t } = useTranslation();
     const visibleMonth = useVisibleMonth();
-    const importer = useImport(async () => {
-        const { readTimetable } = await import('../../utils/timetable/readTimetable');
-        return (rows, choices) => readTimetable(rows, { visibleMonth, ...choices });
-    });
+    const importer = useImport((rows, choices) => readTimetable(rows, { visibleMonth, ...choices }));
 
     function finishImport(savedDays) {
         const savedMonths = savedDays.map(getMonth);

@@ -2,6 +2,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { assertColumnCount, assertFileSize, COLUMN_MAX_COUNT, ImportError } from './importErrors.js';
 import { parseDelimitedText } from './parseDelimitedText.js';
+import { parseWorkbook } from './parseWorkbook.js';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
@@ -33,6 +34,5 @@ export async function readFileTable(bytes) {
         );
     }
     if (!hasSignature(bytes, ZIP_SIGNATURE)) return readTextTable(legacyHookDecode(bytes));
-    const { parseWorkbook } = await import('./parseWorkbook.js');
     return validateTable(await parseWorkbook(bytes));
 }
