@@ -1,5 +1,7 @@
 // Every callable × actor. Each file in subjects/ maps a callable's name to { allowed, buildInput }.
 // buildInput({ school, classId, teacherId }) prepares whatever the call needs, and returns valid input.
+import { getDatabase, queryAllInstitutions } from '../../../functions/src/core/store.js';
+import { membershipsByUser } from '../../../functions/src/domain/people/queries.js';
 import { requireDirectory } from '../../jest/requireDirectory.js';
 import { ACTORS } from '../../support/actors.js';
 import { createSchool, FUNCTIONS } from '../../support/school.js';
@@ -17,6 +19,15 @@ async function prepareCall(name) {
 }
 
 beforeAll(() => createSchool({ adminId: 'otherAdmin' }));
+
+// Every test builds a school for the same logins. One login may create only a few, and deleteAccount
+// would reach all of them.
+afterEach(async () => {
+    const memberships = await queryAllInstitutions(membershipsByUser, { userId: 'admin' });
+    const schoolPaths = memberships.map(({ institutionId }) => `institutions/${institutionId}`);
+    for (const path of [...schoolPaths, 'users/admin'])
+        await getDatabase().recursiveDelete(getDatabase().doc(path));
+});
 
 test('every callable has a row', () => {
     const callableNames = Object.keys(FUNCTIONS).filter((name) => FUNCTIONS[name].kind === 'callable');

@@ -1,20 +1,10 @@
-import { getDatabase, queryAllInstitutions } from '../../../../functions/src/core/store.js';
+import { queryAllInstitutions } from '../../../../functions/src/core/store.js';
 import { membershipsByUser } from '../../../../functions/src/domain/people/queries.js';
 import { MEMBERS, SIGNED_IN } from '../../../support/actors.js';
 import { archiveClass, createInviteCode, removeMember, removeStudent } from '../../../support/people.js';
 import { createSchool } from '../../../support/school.js';
 
 const listMemberships = (userId) => queryAllInstitutions(membershipsByUser, { userId });
-
-// Every test builds a school for the same logins. One login may create only a few, and deleteAccount
-// would reach all of them.
-afterEach(async () => {
-    const schoolPaths = (await listMemberships('admin')).map(
-        ({ institutionId }) => `institutions/${institutionId}`,
-    );
-    for (const path of [...schoolPaths, 'users/admin'])
-        await getDatabase().recursiveDelete(getDatabase().doc(path));
-});
 
 const INVITE_INPUT = { role: 'student', classId: 'class-a', days: 7, uses: 5 };
 const STUDENT_INPUT = { studentId: 'student-a' };
