@@ -16,3 +16,10 @@ function validateValues(schema, values) {
 export function useSchemaForm(schema, defaultValues) {
     return useForm({ defaultValues, resolver: (values) => validateValues(schema, values) });
 }
+
+/** The `values` that the user changed. Saving the others would undo changes made since the form opened. */
+export function pickChangedValues(form, values) {
+    const { defaultValues } = form.formState;
+    const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[name]);
+    return Object.fromEntries(Object.entries(values).filter(isChanged));
+}

@@ -8,6 +8,7 @@ import { BASE_RECORDS, CLASS_ID, INSTITUTION_ID, NOW } from './support/records';
 import { advanceTime, answerDialog, flushUpdates, renderApp, setDeviceState } from './support/renderApp';
 
 const DEBOUNCE_TIMEOUT_MS = 1000;
+const COMMON_INPUT = { institutionId: INSTITUTION_ID, requestId: expect.any(String) };
 
 async function fillField(label, text) {
     fireEvent.changeText(screen.getByLabelText(label), text);
@@ -66,6 +67,18 @@ describe('the student editor', () => {
         expectCall(backend, 'saveStudent', { name: 'Zayd Malik', classIds: [CLASS_ID] });
     });
 
+    test('sends only the changed fields of a stored student', async () => {
+        const saveStudent = jest.fn(resolveEmpty);
+        await renderApp({ userId: 'admin', path: 'edit-student/bilal', calls: { saveStudent } });
+        await fillField('Full name', 'Bilal Uthman');
+        await pressByRole('button', 'Save student');
+        expect(saveStudent).toHaveBeenCalledWith({
+            ...COMMON_INPUT,
+            studentId: 'bilal',
+            name: 'Bilal Uthman',
+        });
+    });
+
     test('points out a namesake in the class', async () => {
         await renderEditor();
         await fillField('Full name', 'bilal osman');
@@ -84,6 +97,19 @@ describe('the student editor', () => {
         await renderEditor();
         await setDeviceState({ isOnline: false });
         screen.getAllByRole('button', { name: /^Save/ }).forEach((button) => expect(button).toBeDisabled());
+    });
+});
+
+test('the class editor sends a cleared start time, and leaves the teachers as stored', async () => {
+    const saveClass = jest.fn(() => ({ classId: CLASS_ID }));
+    await renderApp({ userId: 'admin', path: `edit-class/${CLASS_ID}`, calls: { saveClass } });
+    await pressByRole('button', /^Clear/);
+    await pressByRole('button', 'Save class');
+    expect(saveClass).toHaveBeenCalledWith({
+        ...COMMON_INPUT,
+        classId: CLASS_ID,
+        name: 'Hifz 2',
+        meetingTime: null,
     });
 });
 

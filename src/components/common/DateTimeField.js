@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { LANGUAGES } from '../../i18n/languages';
-import { formatDay } from '../../utils/format';
+import { formatDay, formatList } from '../../utils/format';
 import Button from './Button';
 import Column from './Column';
 import FieldButton from './FieldButton';
@@ -20,9 +20,17 @@ const REFERENCE_DATE = new Date(2024, 0, 15);
 
 /**
  * With `mode="date"` the value is a day ('YYYY-MM-DD'), and with `mode="time"` a clock time ('HH:mm').
- * Neither has a time zone. `min` and `max` bound a day.
+ * Neither has a time zone. `min` and `max` bound a day. `isClearable` adds a button, since no picker can empty it.
  */
-export default function DateTimeField({ mode, value, onChange, min, max, ...frameProps }) {
+export default function DateTimeField({
+    mode,
+    value,
+    onChange,
+    min,
+    max,
+    isClearable = false,
+    ...frameProps
+}) {
     const { t, i18n } = useTranslation();
     const [draftDate, setDraftDate] = useState(null);
     const toDate = (text) => (text ? parse(text, VALUE_PATTERNS[mode], REFERENCE_DATE) : undefined);
@@ -42,6 +50,15 @@ export default function DateTimeField({ mode, value, onChange, min, max, ...fram
                 onPress={() => setDraftDate(toDate(value) ?? new Date())}
                 {...frameProps}
             />
+            {isClearable && Boolean(value) && (
+                <Button
+                    label={t('common.clear')}
+                    accessibilityLabel={formatList([t('common.clear'), frameProps.label])}
+                    variant="plain"
+                    isCompact
+                    onPress={() => onChange(null)}
+                />
+            )}
             {draftDate && Platform.OS === 'android' && (
                 <DateTimePicker
                     {...pickerProps}

@@ -18,7 +18,7 @@ import { useCall } from '../../hooks/useCall';
 import { useClass } from '../../hooks/useClasses';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLiveQuery } from '../../hooks/useLiveData';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { pickChangedValues, useSchemaForm } from '../../hooks/useSchemaForm';
 import { formatWeekday, WEEKDAYS } from '../../utils/format';
 
 function ClassForm({ title, schoolClass, onSaved }) {
@@ -42,7 +42,8 @@ function ClassForm({ title, schoolClass, onSaved }) {
     }
 
     async function saveClass(values) {
-        const response = await saving.run(values);
+        const input = classId ? { classId, name, ...pickChangedValues(form, values) } : values;
+        const response = await saving.run(input);
         if (response) leaveEditor(response.classId);
     }
 
@@ -91,6 +92,7 @@ function ClassForm({ title, schoolClass, onSaved }) {
                     name="meetingTime"
                     as={DateTimeField}
                     mode="time"
+                    isClearable
                     label={t('people.classEditor.meetingTime')}
                 />
                 <FormField

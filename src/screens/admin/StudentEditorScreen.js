@@ -12,7 +12,7 @@ import { useCall } from '../../hooks/useCall';
 import { useClasses } from '../../hooks/useClasses';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLiveDocument } from '../../hooks/useLiveData';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { pickChangedValues, useSchemaForm } from '../../hooks/useSchemaForm';
 import { findClassWithPupil, toOptions } from '../../utils/people/describePeople';
 
 const EMPTY_FIELDS = { name: '', guardianName: '', guardianPhone: '' };
@@ -27,7 +27,8 @@ function StudentForm({ title, student, onSaved }) {
     const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
     async function saveStudent(values) {
-        const response = await saving.run(values);
+        const input = studentId ? { studentId, name, ...pickChangedValues(form, values) } : values;
+        const response = await saving.run(input);
         if (response && !studentId) showToast(t('people.student.added', { name: values.name }));
         return response;
     }
