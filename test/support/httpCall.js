@@ -8,7 +8,8 @@ export function getFunctionUrl(name) {
 /** The Functions emulator accepts an unsigned ID token. */
 function createIdToken(userId) {
     const encodePart = (part) => Buffer.from(JSON.stringify(part)).toString('base64url');
-    return `${encodePart({ alg: 'none', typ: 'JWT' })}.${encodePart({ sub: userId, email: getEmail(userId) })}.`;
+    const claims = { sub: userId, email: getEmail(userId), email_verified: true };
+    return `${encodePart({ alg: 'none', typ: 'JWT' })}.${encodePart(claims)}.`;
 }
 
 /** Calls a function through the Functions emulator, as a phone does. */

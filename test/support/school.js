@@ -16,7 +16,9 @@ export const getEmail = (userId) => `${userId}@example.com`;
 
 /** Runs a callable as `userId`, or signed out if that is null. */
 export function callFunction(name, userId, data, now = Date.now()) {
-    const auth = userId ? { uid: userId, token: { email: getEmail(userId) } } : undefined;
+    const auth = userId
+        ? { uid: userId, token: { email: getEmail(userId), email_verified: true } }
+        : undefined;
     return FUNCTIONS[name].execute({ auth, data }, now);
 }
 

@@ -19,7 +19,9 @@ function parseInput(schema, data) {
 
 function requireUser(request) {
     if (!request.auth) throw new HttpsError('unauthenticated', 'request.auth is missing');
-    return { userId: request.auth.uid, email: request.auth.token.email ?? '' };
+    const { uid: userId, token } = request.auth;
+    // Enabling sign-in links also enables password sign-up, through which anyone can claim any address.
+    return { userId, email: token.email_verified ? token.email : '' };
 }
 
 function exposeCallable(options, execute) {

@@ -9,8 +9,9 @@ export function createArgumentError(message, reason = null) {
     return new HttpsError('invalid-argument', message, { reason });
 }
 
-export function createPreconditionError(message, reason = null) {
-    return new HttpsError('failed-precondition', message, { reason });
+/** `details.values` fills in the sentence. */
+export function createPreconditionError(message, reason = null, details = {}) {
+    return new HttpsError('failed-precondition', message, { reason, ...details });
 }
 
 export function createRateLimitError(message, reason = null) {

@@ -1,12 +1,11 @@
 import { getAuth } from 'firebase-admin/auth';
-import { HttpsError } from 'firebase-functions/https';
 import { defineUserCallable } from '../core/defineFunction.js';
 import { createPreconditionError } from '../core/errors.js';
 import { getAdminApp, getDatabase, openStore, queryAllInstitutions } from '../core/store.js';
 import { ADMIN_ROLES, ROLES } from '../domain/people/access.js';
 import { cardsByInstitution, membershipsByUser } from '../domain/people/queries.js';
 import { deleteAccountSchema } from '../domain/people/schemas.js';
-import { revokeAllInvites } from './invites.js';
+import { excludeFromSharedInvites, revokeAllInvites } from './invites.js';
 import { endAdminRole, hasOtherMembers, unassignClasses, unlinkStudents } from './memberAccess.js';
 import { savePeople } from './savePeople.js';
 
@@ -20,13 +19,10 @@ async function listSoleMemberInstitutions(memberships) {
         if (await hasOtherMembers(store, membership, ADMIN_ROLES)) continue;
         const institution = await store.getInstitution();
         if (await hasOtherMembers(store, membership, ROLES)) {
-            throw new HttpsError(
-                'failed-precondition',
+            throw createPreconditionError(
                 `userId "${membership.id}" is the last administrator`,
-                {
-                    reason: 'people.errors.lastAdminOf',
-                    values: { institution: institution.name },
-                },
+                'people.errors.lastAdminOf',
+                { values: { institution: institution.name } },
             );
         }
         institutions.push(institution);
@@ -34,10 +30,12 @@ async function listSoleMemberInstitutions(memberships) {
     return institutions;
 }
 
-async function leaveInstitution(transaction, userId) {
+async function leaveInstitution(transaction, { userId, email, now }) {
     const membership = await transaction.get('memberships', userId);
     if (!membership) return;
     if (isActiveAdmin(membership)) await endAdminRole(transaction, membership);
+    if (membership.status === 'removed')
+        await excludeFromSharedInvites(transaction, { membership, email, now });
     await savePeople(transaction, {
         classes: await unassignClasses(transaction, membership),
         students: await unlinkStudents(transaction, membership),
@@ -77,25 +75,23 @@ async function deleteLogin(userId) {
 /** An institution that loses its only member is deleted too, because nobody could ever reach its records. */
 export const deleteAccount = defineUserCallable(
     { schema: deleteAccountSchema, options: { timeoutSeconds: 540 } },
-    async ({ input, user: { userId } }) => {
+    async ({ input, user: { userId, email }, now }) => {
         const memberships = await queryAllInstitutions(membershipsByUser, { userId });
         // Every institution is checked first, so that a refusal leaves the account whole.
         const soleMemberInstitutions = await listSoleMemberInstitutions(memberships);
         if (soleMemberInstitutions.length > 0 && !input.deletesInstitutions) {
-            throw new HttpsError(
-                'failed-precondition',
-                'deletesInstitutions must be true for a sole member',
-                {
-                    soleMemberInstitutionNames: soleMemberInstitutions.map(({ name }) => name),
-                },
-            );
+            throw createPreconditionError('deletesInstitutions must be true for a sole member', null, {
+                soleMemberInstitutionNames: soleMemberInstitutions.map(({ name }) => name),
+            });
         }
         for (const { institutionId } of memberships) {
             const store = openStore(institutionId);
             if (soleMemberInstitutions.some(({ id }) => id === institutionId)) {
                 await deleteInstitution(store, userId);
             } else {
-                await store.runTransaction((transaction) => leaveInstitution(transaction, userId));
+                await store.runTransaction((transaction) =>
+                    leaveInstitution(transaction, { userId, email, now }),
+                );
             }
         }
         await deleteLogin(userId);

@@ -1,7 +1,14 @@
 import { randomInt } from 'node:crypto';
+import { deriveId } from '../core/ids.js';
 import { splitIntoChunks } from '../domain/arrays.js';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '../domain/people/inviteCode.js';
-import { openInvites, openInvitesByClass, openInvitesByStudents } from '../domain/people/queries.js';
+import {
+    openInvites,
+    openInvitesByClass,
+    openInvitesByStudents,
+    unexpiredInvites,
+} from '../domain/people/queries.js';
+import { canRejoinWith } from '../domain/people/removal.js';
 import { IN_FILTER_MAX_VALUES } from '../domain/queryDefinition.js';
 import { DAY_MS } from '../domain/time.js';
 
@@ -60,4 +67,24 @@ export async function revokeClassInvites(transaction, classId) {
 export async function revokeAllInvites(transaction) {
     const parameters = { institutionId: transaction.institutionId, status: 'open' };
     revokeInvites(transaction, await transaction.query(openInvites, parameters));
+}
+
+const getExclusionKey = (invite, email) => deriveId(invite.id, email);
+
+export function isExcludedFromInvite(invite, email) {
+    return (invite.exclusionKeys ?? []).includes(getExclusionKey(invite, email));
+}
+
+/**
+ * A removed member who deletes their account can sign in again as a new login. Each class or staff code that
+ * would refuse `membership` therefore keeps a hash of `email`, which is deleted with the invite.
+ */
+export async function excludeFromSharedInvites(transaction, { membership, email, now }) {
+    const { institutionId } = transaction;
+    const parameters = { institutionId, status: 'open', studentId: null, after: new Date(now) };
+    for (const invite of await transaction.query(unexpiredInvites, parameters)) {
+        if (canRejoinWith(membership, invite)) continue;
+        const exclusionKeys = [...(invite.exclusionKeys ?? []), getExclusionKey(invite, email)];
+        transaction.update('/invites', invite.id, { exclusionKeys });
+    }
 }

@@ -9,13 +9,17 @@ import { canRejoinWith } from '../domain/people/removal.js';
 import { codeInputSchema, joinWithInviteSchema } from '../domain/people/schemas.js';
 import { toSearchKey } from '../domain/text.js';
 import { applyInvite } from './inviteEffects.js';
+import { isExcludedFromInvite } from './invites.js';
 import { lookUpInvite } from './lookUpInvite.js';
 import { runSerially } from './runSerially.js';
 import { savePeople } from './savePeople.js';
 
-function requireRedeemable(invite, membership, now) {
-    if (membership?.status === 'removed' && !canRejoinWith(membership, invite)) {
-        throw createPermissionError(`userId "${membership.id}" was removed`, 'people.errors.memberRemoved');
+function requireRedeemable(invite, { user, membership, now }) {
+    const isBlockedByRemoval = membership
+        ? membership.status === 'removed' && !canRejoinWith(membership, invite)
+        : isExcludedFromInvite(invite, user.email);
+    if (isBlockedByRemoval) {
+        throw createPermissionError(`userId "${user.userId}" was removed`, 'people.errors.memberRemoved');
     }
     if (invite.status === 'revoked') {
         throw createPreconditionError('Invite has status "revoked"', 'people.errors.inviteRevoked');
@@ -59,7 +63,7 @@ async function redeemInvite(transaction, { code, displayName, studentName, user,
     if (isMember && redemptionId in invite.redemptions) {
         return repeatRedemption(transaction, storedMembership, invite.redemptions[redemptionId]);
     }
-    requireRedeemable(invite, storedMembership, now);
+    requireRedeemable(invite, { user, membership: storedMembership, now });
 
     const membership = isMember
         ? { ...storedMembership, role: getHigherRole(storedMembership.role, invite.role) }
@@ -96,7 +100,7 @@ export const previewInvite = defineUserCallable({ schema: codeInputSchema }, asy
     const invite = await lookUpInvite({ code: input.code, userId: user.userId, now });
     const store = openStore(invite.institutionId);
     const membership = await store.get('memberships', user.userId);
-    requireRedeemable(invite, membership, now);
+    requireRedeemable(invite, { user, membership, now });
     const loadName = async (collection, id) => id && (await requireRecord(store, collection, id)).name;
     return {
         role: invite.role,

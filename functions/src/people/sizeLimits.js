@@ -1,4 +1,4 @@
-import { HttpsError } from 'firebase-functions/https';
+import { createPreconditionError } from '../core/errors.js';
 import { indexById } from '../domain/arrays.js';
 import {
     CLASS_MAX_STUDENTS,
@@ -25,10 +25,11 @@ const LIMITS_BY_COLLECTION = {
 /** `name` is a key of the i18n group people.limits. */
 export function requireWithinLimit({ name, size, maximum }) {
     if (size <= maximum) return;
-    throw new HttpsError('failed-precondition', `${name} size ${size} exceeds the maximum of ${maximum}`, {
-        reason: `people.limits.${name}`,
-        values: { maximum },
-    });
+    throw createPreconditionError(
+        `${name} size ${size} exceeds the maximum of ${maximum}`,
+        `people.limits.${name}`,
+        { values: { maximum } },
+    );
 }
 
 /** Only growth is refused, so a record that is over a limit can still be reduced. */

@@ -2,7 +2,14 @@ import { getAuth } from 'firebase-admin/auth';
 import { getAdminApp, getDatabase } from '../../../functions/src/core/store.js';
 import { addStudent, createInviteCode, joinWithCode, removeMember } from '../../support/people.js';
 import { callFunction, createSchool, createUserId, getEmail } from '../../support/school.js';
-import { createFixture, expectRefusal, getMembership, getStudent, listPathsContaining } from './support.js';
+import {
+    createFixture,
+    expectRefusal,
+    getMembership,
+    getStudent,
+    joinWithToken,
+    listPathsContaining,
+} from './support.js';
 
 const deleteAccount = (userId, input = {}) => callFunction('deleteAccount', userId, input);
 
@@ -49,6 +56,24 @@ test('refuses the last administrator of other members, and changes no institutio
     await otherSchool.addStaff({ userId: school.adminId });
     await expectRefusal(deleteAccount(school.adminId, { deletesInstitutions: true }), 'errors.lastAdminOf');
     expect((await getMembership(otherSchool, school.adminId)).status).toBe('active');
+});
+
+describe('after a removed member deletes their account, an old class code', () => {
+    async function joinAfterDeletion(chooseEmail) {
+        const { school, classId, maryam } = await createFixture();
+        const code = await createInviteCode(school, { classId, uses: 30 });
+        await removeMember(school, maryam.userId);
+        await school.call('deleteAccount', maryam.userId);
+        return joinWithToken(school, code, { email: chooseEmail(maryam.userId), email_verified: true });
+    }
+
+    test('refuses a new login with the same address', async () => {
+        await expectRefusal(joinAfterDeletion(getEmail), 'errors.memberRemoved');
+    });
+
+    test('admits another family', async () => {
+        await expect(joinAfterDeletion(() => 'other@example.com')).resolves.toEqual(expect.any(String));
+    });
 });
 
 describe('for an institution’s only member', () => {

@@ -9,6 +9,7 @@ import {
     getClass,
     getInvite,
     getMembership,
+    joinWithToken,
 } from './support.js';
 
 const UNKNOWN_CODE = 'ZZZZZZZZ';
@@ -164,4 +165,10 @@ describe('wrong guesses', () => {
         const outcomes = await guessWrongly(createUserId(), 3 * WRONG_GUESS_MAX_COUNT);
         expect(outcomes['people.errors.tooManyGuesses']).toBeGreaterThanOrEqual(2 * WRONG_GUESS_MAX_COUNT);
     });
+});
+
+test('an unverified address is not shown to administrators', async () => {
+    const code = await createInviteCode(school, { classId });
+    const userId = await joinWithToken(school, code, { email: 'parent@example.com', email_verified: false });
+    expect((await getMembership(school, userId)).email).toBe('');
 });

@@ -1,5 +1,5 @@
 import { getDatabase } from '../../../functions/src/core/store.js';
-import { createClassroom } from '../../support/school.js';
+import { createClassroom, createUserId, FUNCTIONS } from '../../support/school.js';
 
 export const START_TIME = Date.parse('2027-01-07T17:00:00Z');
 
@@ -22,6 +22,16 @@ export async function countOutcomes(calls) {
         counts[outcome] = (counts[outcome] ?? 0) + 1;
     }
     return counts;
+}
+
+/** Joins as a new login whose ID token has the claims `token`. Resolves to its userId. */
+export async function joinWithToken(school, code, token) {
+    const uid = createUserId();
+    await FUNCTIONS.joinWithInvite.execute(
+        { auth: { uid, token }, data: { code, displayName: 'Sami' } },
+        school.now,
+    );
+    return uid;
 }
 
 export const getMembership = (school, userId) => school.store.get('memberships', userId);
