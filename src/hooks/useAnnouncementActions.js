@@ -1,17 +1,17 @@
 import { getAnnouncementAudience } from '@rehal/functions/domain/announcements/audience';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction, showErrorToast } from '../context/feedbackStore';
 import { useServices } from '../context/ServicesContext';
 import { useViewer } from '../context/ViewerContext';
 import { createOnce } from '../services/senders/createOnce';
 import { useAction } from './useAction';
+import { useIdempotentRequest } from './useIdempotentRequest';
 
 /** An action that takes { title, body, classId }. It edits `announcementId`, or publishes if there is none. */
 export function useSaveAnnouncement(announcementId) {
-    const { backend, createId } = useServices();
+    const { backend } = useServices();
     const { institutionId, userId } = useViewer();
-    const lastAttemptRef = useRef(null);
+    const runRequest = useIdempotentRequest('announcements');
 
     function editAnnouncement({ title, body }) {
         const data = { title, body, editedAt: backend.serverTime };
@@ -21,19 +21,16 @@ export function useSaveAnnouncement(announcementId) {
     }
 
     function publishAnnouncement(fields) {
-        // A retry of the same input keeps its id, so a lost response publishes nothing twice.
-        const inputText = JSON.stringify(fields);
-        if (lastAttemptRef.current?.inputText !== inputText)
-            lastAttemptRef.current = { inputText, id: createId() };
         const record = {
             ...fields,
-            id: lastAttemptRef.current.id,
             audience: getAnnouncementAudience(fields),
             publishedAt: backend.serverTime,
         };
-        return createOnce(
-            { backend, institutionId, userId },
-            { collection: 'announcements', ownerField: 'authorId', records: [record] },
+        return runRequest(fields, (id) =>
+            createOnce(
+                { backend, institutionId, userId },
+                { collection: 'announcements', ownerField: 'authorId', records: [{ ...record, id }] },
+            ),
         );
     }
 

@@ -1,24 +1,32 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useViewer } from '../context/ViewerContext';
+import { useIdempotentRequest } from './useIdempotentRequest';
 
 /** Online writes to a document with `createdBy` and `createdAt`. Without `existingId`, saving creates one. */
 export function useAuthoredDocument(collection, existingId) {
-    const { backend, createId } = useServices();
+    const { backend } = useServices();
     const { institutionId, userId } = useViewer();
-    const [newId] = useState(createId);
-    const target = { collection, id: existingId ?? newId };
-    const commitWrite = (write) => backend.commit(institutionId, [{ ...target, ...write }]);
+    const runRequest = useIdempotentRequest(collection);
+    // One form creates one document, even if its values change between attempts.
+    const attemptedIdRef = useRef(undefined);
+    const commitWrite = (write) => backend.commit(institutionId, [{ collection, ...write }]);
 
-    /** Resolves to the document's id. */
-    async function saveDocument(fields) {
+    async function writeDocument(id, fields) {
+        attemptedIdRef.current = id;
         // A create whose response was lost has happened, so its retry must be an update.
-        const isStored = existingId || (await backend.fetch({ institutionId, ...target }));
+        const isStored = existingId || (await backend.fetch({ institutionId, collection, id }));
         const authorFields = { createdBy: userId, createdAt: backend.serverTime };
-        if (isStored) await commitWrite({ operation: 'update', data: fields });
-        else await commitWrite({ operation: 'set', data: { ...fields, ...authorFields } });
-        return target.id;
+        if (isStored) await commitWrite({ operation: 'update', id, data: fields });
+        else await commitWrite({ operation: 'set', id, data: { ...fields, ...authorFields } });
+        return id;
     }
 
-    return { saveDocument, deleteDocument: () => commitWrite({ operation: 'delete' }) };
+    /** Resolves to the document's id. Pass `formValues` if `fields` also depend on the time. */
+    function saveDocument(fields, formValues = fields) {
+        if (existingId) return writeDocument(existingId, fields);
+        return runRequest(formValues, (id) => writeDocument(id, fields), attemptedIdRef.current);
+    }
+
+    return { saveDocument, deleteDocument: () => commitWrite({ operation: 'delete', id: existingId }) };
 }

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { confirmAction } from '../context/feedbackStore';
 import i18n from '../i18n/i18n';
+import { useUnloadGuard } from './useUnloadGuard';
 
 /** Resolves to whether the user agrees to lose their unsaved input. */
 export function confirmDiscard() {
@@ -18,6 +19,7 @@ export function useDiscardGuard(hasUnsavedInput) {
     const navigation = useNavigation();
     const isSavedRef = useRef(false);
 
+    useUnloadGuard(hasUnsavedInput);
     usePreventRemove(hasUnsavedInput, async ({ data }) => {
         if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
     });

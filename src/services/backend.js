@@ -2,8 +2,12 @@ import { getCollectionPath, toDocumentData, toRecord } from '@rehal/functions/do
 import { bindFilters } from '@rehal/functions/domain/queryDefinition';
 import * as firestore from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
+import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 
 const DEFAULT_CALL_TIMEOUT_MS = 30_000;
+// A read shares the listeners' stream, on which the SDK waits up to ten minutes. It gives a commit 15 seconds.
+const DOCUMENT_TIMEOUT_MS = 15_000;
+const QUERY_TIMEOUT_MS = 60_000;
 
 function buildQuery(database, { institutionId, definition, parameters = {} }) {
     const collectionRef = definition.isCollectionGroup
@@ -51,8 +55,14 @@ export function createBackend(firebaseApp) {
 
         async fetch(source) {
             const snapshot = source.definition
-                ? await firestore.getDocsFromServer(buildQuery(database, source))
-                : await firestore.getDocFromServer(buildDocumentRef(database, source));
+                ? await rejectAfterTimeout(
+                      firestore.getDocsFromServer(buildQuery(database, source)),
+                      QUERY_TIMEOUT_MS,
+                  )
+                : await rejectAfterTimeout(
+                      firestore.getDocFromServer(buildDocumentRef(database, source)),
+                      DOCUMENT_TIMEOUT_MS,
+                  );
             return readSnapshot(snapshot);
         },
 

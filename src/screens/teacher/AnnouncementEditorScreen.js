@@ -8,13 +8,13 @@ import FormField from '../../components/common/FormField';
 import Screen from '../../components/common/Screen';
 import SelectField from '../../components/common/SelectField';
 import SubmitFooter from '../../components/common/SubmitFooter';
+import DraftNotice from '../../components/tasks/DraftNotice';
 import { showToast } from '../../context/feedbackStore';
 import { useViewer } from '../../context/ViewerContext';
 import { useSaveAnnouncement } from '../../hooks/useAnnouncementActions';
 import { useClasses } from '../../hooks/useClasses';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useLiveDocument } from '../../hooks/useLiveData';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 function useAudienceOptions(classes) {
     const { t } = useTranslation();
@@ -40,25 +40,28 @@ function AnnouncementForm({ mode, announcement, classes, onSaved }) {
     const defaultOption = audienceOptions.find(
         ({ classId }) => classId === null || audienceOptions.length === 1,
     );
-    const form = useSchemaForm(announcementFormSchema, {
+    const draft = useDraftForm(`announcement/${announcement?.id ?? 'new'}`, announcementFormSchema, {
         title: announcement?.title ?? '',
         body: announcement?.body ?? '',
         audience: announcement ? getAnnouncementAudience(announcement) : (defaultOption?.value ?? null),
     });
-    const { isDirty } = form.formState;
+    const { form } = draft;
     const saving = useSaveAnnouncement(announcement?.id);
-    const allowLeaving = useDiscardGuard(isDirty);
+
+    function closeEditor() {
+        draft.clearDraft();
+        onSaved();
+    }
 
     async function saveAnnouncement({ title, body, audience }) {
-        if (announcement && !isDirty) return onSaved();
+        if (title === announcement?.title && body === announcement.body) return closeEditor();
         // The chosen class is no longer an option if it was archived or reassigned meanwhile.
         const recipient = announcement ?? audienceOptions.find((option) => option.value === audience);
         if (!recipient)
             return form.setError('audience', { message: t('announcements.editor.chooseAudience') });
         if (!(await saving.run({ title, body, classId: recipient.classId }))) return;
-        allowLeaving();
         showToast(t(`announcements.editor.${mode}.saved`));
-        onSaved();
+        closeEditor();
     }
 
     return (
@@ -73,6 +76,7 @@ function AnnouncementForm({ mode, announcement, classes, onSaved }) {
                 />
             }
         >
+            <DraftNotice draft={draft} />
             <Card>
                 {announcement ? (
                     <AnnouncementDetails announcement={announcement} />

@@ -31,7 +31,7 @@ function TaskForm({ title, draftName, initialValues, context, onSaved }) {
     const saving = useAction(useAuthoredDocument('tasks', storedTask?.id).saveDocument);
 
     async function saveTask(values) {
-        if (!(await saving.run(toTaskFields(values, context)))) return;
+        if (!(await saving.run(toTaskFields(values, context), values))) return;
         draft.clearDraft();
         showToast(t(storedTask ? 'tasks.editor.saved' : 'tasks.editor.assigned'));
         onSaved();

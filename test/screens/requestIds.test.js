@@ -1,0 +1,38 @@
+import { HOUR_MS } from '@rehal/functions/domain/time';
+import { cleanup } from '@testing-library/react-native';
+import { pressButton, typeText } from './support/interactions';
+import { NOW } from './support/records';
+import { renderApp } from './support/renderApp';
+
+const failCall = () => Promise.reject({ code: 'functions/internal' });
+
+/** Starts the app, saves a student and stops the app. Resolves to the call's requestId. */
+async function saveStudentOnce(name, saveStudent = failCall) {
+    const { backend } = await renderApp({ userId: 'admin', path: 'edit-student', calls: { saveStudent } });
+    await typeText('Full name', name);
+    await pressButton('Save student');
+    cleanup();
+    return backend.call.mock.lastCall[1].requestId;
+}
+
+test('a retry after a restart keeps its requestId', async () => {
+    const firstId = await saveStudentOnce('Idris Noor');
+    expect(firstId).toEqual(expect.any(String));
+    expect(await saveStudentOnce('Idris Noor')).toBe(firstId);
+});
+
+test('other input gets a new requestId', async () => {
+    const firstId = await saveStudentOnce('Idris Noor');
+    expect(await saveStudentOnce('Aisha Noor')).not.toBe(firstId);
+});
+
+test('equal input gets a new requestId after a success', async () => {
+    const firstId = await saveStudentOnce('Idris Noor', () => ({ studentId: 'idris' }));
+    expect(await saveStudentOnce('Idris Noor')).not.toBe(firstId);
+});
+
+test('equal input gets a new requestId after 12 hours', async () => {
+    const firstId = await saveStudentOnce('Idris Noor');
+    jest.setSystemTime(NOW + 13 * HOUR_MS);
+    expect(await saveStudentOnce('Idris Noor')).not.toBe(firstId);
+});
