@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@rehal/functions/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CLOSED_SESSION, OPEN_SESSION, SCANNED_RECORD } from './support/attendanceRecords';
 import { pressButton } from './support/interactions';
+import { buildStoredStudent } from './support/peopleRecords';
 import { BASE_RECORDS, NOW, TODAY } from './support/records';
 import { advanceTime, flushUpdates, renderApp } from './support/renderApp';
 import { DECEMBER, OTHER_CLASS, REPORT_RECORDS } from './support/reportRecords';
@@ -40,6 +41,14 @@ test('says why each pupil needs attention', async () => {
     await renderDashboard();
     expect(screen.getByRole('button', { name: 'Absent 3 times in a row' })).toHaveTextContent(/Bilal Osman/);
     expect(screen.getByRole('button', { name: '50% over 4 weeks' })).toHaveTextContent(/Yusuf Ali/);
+});
+
+test('offers to merge a likely duplicate, who would otherwise be marked absent every day', async () => {
+    const original = buildStoredStudent('original', 'Idris Noor');
+    const duplicate = { ...buildStoredStudent('duplicate', 'Idris Nur'), duplicateOfId: original.id };
+    await renderDashboard({ students: [original, duplicate] });
+    await pressButton(/May be on the register twice/);
+    expect(screen.getByText('Is this the same child?')).toBeOnTheScreen();
 });
 
 test('uses the institution’s own threshold', async () => {

@@ -10,6 +10,7 @@ import NeedsAttention from '../../components/dashboard/NeedsAttention';
 import OpenSessions from '../../components/dashboard/OpenSessions';
 import SetupChecklist from '../../components/dashboard/SetupChecklist';
 import TodayCard from '../../components/dashboard/TodayCard';
+import DuplicatesNotice from '../../components/people/DuplicatesNotice';
 import ViewerSwitchButton from '../../components/people/ViewerSwitchButton';
 import TimetableExpiryNotice from '../../components/timetable/TimetableExpiryNotice';
 import { useViewer } from '../../context/ViewerContext';
@@ -90,6 +91,7 @@ export default function DashboardScreen() {
             {() => (
                 <>
                     <TimetableExpiryNotice />
+                    <DuplicatesNotice />
                     <DashboardColumns summaries={summariesResult.data} attendanceResult={attendanceResult} />
                 </>
             )}

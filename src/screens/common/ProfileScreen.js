@@ -28,11 +28,10 @@ export default function ProfileScreen({ navigation }) {
     const themeMode = usePreferencesStore((state) => state.themeMode);
     const viewers = useViewers().data?.viewers ?? [];
     const [isEditingName, setIsEditingName] = useState(false);
+    // A parent's login has the role `student` too, so only a staff role is named.
+    const roleName = membership.role === 'student' ? null : t(`common.roles.${membership.role}`);
     return (
-        <Screen
-            title={t('profile.title')}
-            subtitle={joinDetails(t(`common.roles.${membership.role}`), institution.name)}
-        >
+        <Screen title={t('profile.title')} subtitle={joinDetails(roleName, institution.name)}>
             <RowGroup>
                 <ListRow
                     title={membership.displayName}
