@@ -1,11 +1,12 @@
 import { addDays, countDaysBetween, getWeekday } from '@rehal/functions/domain/time';
+import { PRAYERS } from '@rehal/functions/domain/timetable/prayers';
 import { countFilledCells, isMajority, listTopScoring } from '../imports/cells.js';
 import { createMessage, createQuestion } from '../imports/messages.js';
 import { listDateWords, listWeekdays } from './calendarNames.js';
 import { completeDates, inferFirstMonth } from './completeDates.js';
 import { countConsecutiveDates } from './detectDateColumns.js';
-import { isDateHeading, isHijriHeading, isTimeHeading } from './headings.js';
-import { DATE_ORDERS, parseDateCells, parseMonth, parseTitle } from './parseDate.js';
+import { isDateHeading, isHijriHeading, isHijriTitle, isTimeHeading } from './headings.js';
+import { DATE_ORDERS, parseDateCells, parseMonth, parseTitle, swapStoredDates } from './parseDate.js';
 import { isTime } from './parseTime.js';
 
 const HIJRI_MONTH_MAX_DAYS = 30;
@@ -23,10 +24,12 @@ function isDayRow(row) {
 
 /** A timetable runs day by day, so the order that yields the most consecutive dates is the right one. */
 function readDateCells(cells, choices) {
-    const readings = (choices.dateOrder ? [choices.dateOrder] : DATE_ORDERS).map((dateOrder) => ({
-        dateOrder,
-        partsList: parseDateCells(cells, dateOrder),
-    }));
+    const readings = [cells, swapStoredDates(cells)].filter(Boolean).flatMap((dateCells) =>
+        (choices.dateOrder ? [choices.dateOrder] : DATE_ORDERS).map((dateOrder) => ({
+            dateOrder,
+            partsList: parseDateCells(dateCells, dateOrder),
+        })),
+    );
     const [best, rival] = listTopScoring(
         readings,
         ({ partsList }) => partsList.filter(Boolean).length + countConsecutiveDates(partsList),
@@ -58,6 +61,12 @@ function addTitleDate(parts, titleDates) {
     return { ...parts, month, year: parts.year ?? yearTitle?.year ?? null };
 }
 
+function parseTitles(titles, visibleMonth) {
+    return titles.map((title) => ({ title, ...parseTitle(title, Number(visibleMonth.slice(0, 4))) }));
+}
+
+const listFirstTitles = (rows) => rows.find((row) => row.hasTimes).titles;
+
 /** Titles count only where the day numbers start again. Text in the middle of a month is a note. */
 function addTitleDates(partsList, rows, visibleMonth) {
     let previousDate = null;
@@ -66,7 +75,7 @@ function addTitleDates(partsList, rows, visibleMonth) {
         const isFirst = previousDate === null;
         const titles = isFirst || parts.date <= previousDate ? (rows[index].titles ?? []) : [];
         previousDate = parts.date;
-        const titleDates = titles.map((title) => parseTitle(title, Number(visibleMonth.slice(0, 4))));
+        const titleDates = parseTitles(titles, visibleMonth);
         // A title such as "Timetable 2026/27" is repeated after the new year too.
         return addTitleDate(
             parts,
@@ -83,15 +92,15 @@ function omitAssumedStart(partsList) {
     );
 }
 
-/** Rows numbered from 1 under a title such as "Ramadan 1448" count the days of that month. */
+/** Numbered rows under a title such as "Ramadan 1448" may count the days of that month. */
 function countsHijriDays(partsList, { columns, rows }) {
     if (columns.some(({ heading }) => isHijriHeading(heading))) return false;
     const dates = partsList.filter(Boolean);
-    const isNumberedFromOne = dates.every((parts, index) => parts.month === null && parts.date === index + 1);
+    const isNumbered = dates.every(
+        (parts, index) => parts.month === null && parts.date === dates[0].date + index,
+    );
     return (
-        isNumberedFromOne &&
-        dates.length <= HIJRI_MONTH_MAX_DAYS &&
-        rows.find((row) => row.hasTimes).titles.some(isHijriHeading)
+        isNumbered && dates.at(-1)?.date <= HIJRI_MONTH_MAX_DAYS && listFirstTitles(rows).some(isHijriTitle)
     );
 }
 
@@ -131,16 +140,31 @@ function listGapQuestions(datedRows) {
     return [createQuestion('areGapsConfirmed', message, [ACCEPT_DATES_OPTION])];
 }
 
-function assignConsecutiveDays({ columns, rows }, visibleMonth, choices) {
-    const firstParts = addTitleDates(
-        [{ year: null, month: null, date: 1 }],
-        rows.filter(isDayRow),
-        visibleMonth,
+/** A month in an address or a note can pass for the title's, so a named month without any row is doubtful. */
+function listTitleQuestions(datedRows, visibleMonth) {
+    const days = datedRows.map(({ day }) => day).filter((day) => day && isRealDay(day));
+    const hasRows = (month) => days.some((day) => Number(day.slice(5, 7)) === month);
+    const conflict = parseTitles(listFirstTitles(datedRows), visibleMonth).find(
+        ({ months }) => months.length > 0 && !months.some(hasRows),
     );
+    if (!conflict || days.length === 0) return [];
+    const message = createMessage('timetable.questions.otherMonth', { text: conflict.title, day: days[0] });
+    return [createQuestion('areTitlesIgnored', message, [ACCEPT_DATES_OPTION])];
+}
+
+/** Without dates, skipping a row such as "TBC" in every column would move each later row to the wrong day. */
+function listUndatedDayRows(rows) {
+    const [firstIndex, lastIndex] = [rows.findIndex(isDayRow), rows.findLastIndex(isDayRow)];
+    return rows
+        .slice(firstIndex, lastIndex + 1)
+        .filter((row) => isDayRow(row) || countFilledCells(row) >= PRAYERS.length);
+}
+
+function assignConsecutiveDays({ columns, rows }, visibleMonth, choices) {
+    const dayRows = listUndatedDayRows(rows);
+    const firstParts = addTitleDates([{ year: null, month: null, date: 1 }], dayRows, visibleMonth);
     const firstDay = choices.firstDay ?? `${inferFirstMonth(firstParts, visibleMonth)}-01`;
-    const datedRows = rows
-        .filter(isDayRow)
-        .map((row, index) => ({ ...row, day: addDays(firstDay, index), weekdays: [] }));
+    const datedRows = dayRows.map((row, index) => ({ ...row, day: addDays(firstDay, index), weekdays: [] }));
     const hasUnreadDates = columns.some(
         ({ heading, sample }) =>
             !isTimeHeading(heading) && (isDateHeading(heading) || !isTime(sample)) && /\p{N}/u.test(sample),
@@ -151,7 +175,7 @@ function assignConsecutiveDays({ columns, rows }, visibleMonth, choices) {
         start: { firstDay: needsFirstDay ? null : firstDay },
         questions: needsFirstDay
             ? [createQuestion('firstDay', createMessage('timetable.questions.firstDay'))]
-            : listWeekdayQuestions(datedRows, columns),
+            : [...listTitleQuestions(datedRows, visibleMonth), ...listWeekdayQuestions(datedRows, columns)],
     };
 }
 
@@ -183,14 +207,17 @@ export function assignDays(table, mapping, visibleMonth, choices) {
         .filter((row) => row.day !== null || isDayRow(row));
     if (rowParts.find(Boolean)?.year) return { rows: datedRows, start: {}, questions };
 
+    const hasMonths = rowParts.some((parts) => parts?.month);
+    const titleQuestions = hasMonths ? [] : listTitleQuestions(datedRows, visibleMonth);
     const hijriQuestions = countsHijriDays(rowParts, table) ? [createHijriQuestion(mapping.date)] : [];
     return {
         // A perpetual timetable lists 29 February for the years that have one.
         rows: datedRows.filter(({ day }) => !day?.endsWith('-02-29') || isRealDay(day)),
-        start: { firstMonth, hasMonths: rowParts.some((parts) => parts?.month) },
+        start: { firstMonth, hasMonths },
         questions: [
             ...questions,
             ...hijriQuestions,
+            ...titleQuestions,
             ...listGapQuestions(datedRows),
             ...listWeekdayQuestions(datedRows, columns),
         ],

@@ -6,14 +6,22 @@ import { getPrayerRelation, isPrayerHeading } from './headings.js';
 import { isTime, parsePrayerMinutes } from './parseTime.js';
 import { areRoundedTimes } from './timetableWarnings.js';
 
-const RELATION_RANKS = { start: 4, named: 3, shared: 2, substitute: 1, congregation: 1 };
+const RELATION_RANKS = { start: 4, named: 3, shared: 2, substitute: 1, congregation: 1, unheaded: 0 };
 
 // Two columns that never differ by more than this are one time, rounded differently.
 const ROUNDING_MAX_MINUTES = 1;
 
+/** As getPrayerRelation. A column without a heading may lie under the merged heading to its left. */
+function getColumnRelation(columns, index, prayer) {
+    if (columns[index].heading) return getPrayerRelation(columns[index].heading, prayer);
+    const mergedHeading = columns.slice(0, index).findLast(({ heading }) => heading)?.heading ?? '';
+    if (!['start', 'named'].includes(getPrayerRelation(mergedHeading, prayer))) return null;
+    return prayer === 'asr' ? 'named' : 'unheaded';
+}
+
 function listCandidates(columns, rows, prayer) {
-    return columns.flatMap((column) => {
-        const relation = getPrayerRelation(column.heading, prayer);
+    return columns.flatMap((column, index) => {
+        const relation = getColumnRelation(columns, index, prayer);
         if (relation === null) return [];
         const minutesByRow = rows.map(({ cells }) => parsePrayerMinutes(cells[column.index], prayer));
         const knownMinutes = minutesByRow.filter((minutes) => minutes !== null);
@@ -38,21 +46,33 @@ function compareByTime(first, second) {
 const areEquivalent = (first, second) =>
     listDifferences(first, second).every((difference) => Math.abs(difference) <= ROUNDING_MAX_MINUTES);
 
+/** Congregation times are round, and are often given only on the days that they change. */
+const resemblesStart = ({ column, knownMinutes }) => !column.isSparse && !areRoundedTimes(knownMinutes);
+
+/** None of a prayer's times precedes its start, so an earlier column suggests misplaced headings. */
+function contradictsStart(candidate, start) {
+    return (
+        ['named', 'congregation', 'unheaded'].includes(candidate.relation) &&
+        resemblesStart(candidate) &&
+        compareByTime(candidate, start) < -ROUNDING_MAX_MINUTES
+    );
+}
+
 /** The distinct columns that may hold the prayer's start, earliest first. */
 function listBestCandidates(columns, rows, prayer) {
+    const candidates = listCandidates(columns, rows, prayer);
     // "Asr begins" does not rule out the "Hanafi Asr" beside it.
     const maxRank = prayer === 'asr' ? RELATION_RANKS.named : RELATION_RANKS.start;
-    const bestNamed = listTopScoring(listCandidates(columns, rows, prayer), ({ relation }) =>
+    const bestNamed = listTopScoring(candidates, ({ relation }) =>
         Math.min(RELATION_RANKS[relation], maxRank),
     );
-    // Congregation times are round, and are often given only on the days that they change.
-    const resemblesStart = ({ column, knownMinutes }) => !column.isSparse && !areRoundedTimes(knownMinutes);
-    return listTopScoring(bestNamed, (candidate) => Number(resemblesStart(candidate)))
+    const starts = listTopScoring(bestNamed, (candidate) => Number(resemblesStart(candidate)))
         .filter(
-            (candidate, index, candidates) =>
-                candidates.findIndex((other) => areEquivalent(candidate, other)) === index,
+            (candidate, index, others) =>
+                others.findIndex((other) => areEquivalent(candidate, other)) === index,
         )
         .sort(compareByTime);
+    return [...candidates.filter((candidate) => contradictsStart(candidate, starts[0])), ...starts];
 }
 
 /** Each option's sample comes from the first row in which the columns differ. */
@@ -70,7 +90,7 @@ function getQuestionReason(prayer, candidates) {
     if (candidates.length === 0) return null;
     if (candidates.every(({ relation }) => relation === 'congregation'))
         return 'timetable.questions.onlyCongregation';
-    if (candidates.length === 1) return null;
+    if (candidates.length === 1 && candidates[0].relation !== 'unheaded') return null;
     return prayer === 'asr' ? 'timetable.questions.whichAsr' : 'timetable.questions.whichStart';
 }
 

@@ -28,8 +28,10 @@ const getTag = createTagger({
     end: 'end ends ending',
     congregation: `jamah jamat jama jammat jemaah jamaah jt jam j iqamah iqama iqamat iqomah ikama ikamet iq
         congregation cemaat إقامة جماعة جماعت`,
-    hijri: `hijri hijrah hijra hijriah hicri hégire islamic lunar ah muharram safar rabi jumada jamadi rajab
-        shaban shawwal dhul هجري محرم صفر ربيع جمادى رجب شعبان شوال`,
+    hijri: `hijri hijrah hijra hijriah hicri hégire lunar ah muharram safar rabi jumada jamadi rajab
+        shaban shawwal dhul dhu zul zil hijjah هجري ذو محرم صفر ربيع جمادى رجب شعبان شوال`,
+    // Hijri in a heading, but not in a title such as "Leeds Islamic Centre".
+    islamic: 'islamic',
     ramadan: 'ramadan ramadhan ramazan ramzan roza رمضان',
     date: 'date datum tarikh tarih tanggal tgl fecha data dato gregorian miladi masihi تاريخ ميلادي дата',
     day: 'day dag tag jour hari gün día giorno dan يوم',
@@ -52,8 +54,11 @@ const SUBSTITUTE_TAGS = { fajr: 'fajrSubstitute', dhuhr: 'noon', maghrib: 'sunse
 // Database exports join words without a separator, as in "fajriqamah".
 const JOINED_SUFFIX_PATTERN = /(begin|start|iqam|jama|time)/gi;
 
+// "Fast" alone numbers the days of Ramadan, whereas "Fast begins" is a time.
+const FAST_NUMBER_PATTERN = /^fasts?( no\.?| #| day)?$/i;
+
 const listHeadingWords = (heading) => listWords(heading.replace(JOINED_SUFFIX_PATTERN, ' $1'));
-const getWordTag = (word) => getTag(word) ?? getTag(word.replace(/^[ae]l/, ''));
+const getWordTag = (word) => getTag(word) ?? getTag(word.replace(/^[ae]l(?=...)/, ''));
 
 export function getHeadingTags(heading) {
     return new Set(listHeadingWords(heading).map(getWordTag).filter(Boolean));
@@ -68,7 +73,9 @@ export const isPrayerHeading = (heading) => hasAnyTag(heading, PRAYERS);
 export const isTimeHeading = (heading) => hasAnyTag(heading, TIME_TAGS);
 export const isQualifierHeading = (heading) => hasAnyTag(heading, QUALIFIER_TAGS);
 export const isDateHeading = (heading) => hasAnyTag(heading, ['date', 'day']);
-export const isHijriHeading = (heading) => hasAnyTag(heading, ['hijri', 'ramadan']);
+export const isHijriTitle = (title) => hasAnyTag(title, ['hijri', 'ramadan']);
+export const isHijriHeading = (heading) =>
+    hasAnyTag(heading, ['hijri', 'ramadan', 'islamic']) || FAST_NUMBER_PATTERN.test(heading);
 export const isMonthHeading = (heading) => getMonthNumber(listDateWords(heading)[0]) !== null;
 
 /** Identifies a column across repeated headers, which may respell a prayer or name each month above its days. */

@@ -8,9 +8,18 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'];
 
 const EXCEL_EPOCH_DAY = '1899-12-30';
 const EXCEL_SERIAL_PATTERN = /^[3-6]\d{4}$/;
-const TRAILING_TIME_PATTERN = /[T ]\d{1,2}:\d\d[\d:.+-]*Z?( ?[AP]M)?$/i;
+const SWAPPABLE_DATE_PATTERN = /^(\d{4})-(\d\d)-(0\d|1[0-2])$/;
+const TYPED_DATE_PATTERN = /^\d\d?[./-]\d\d?([./-]\d+)?$/;
 const FILLER_WORDS = new Set(['st', 'nd', 'rd', 'th', 'er', 'of', 'de', 'م']);
-const TIMESTAMP_TITLE_PATTERN = /export|generat|print|updat|creat|download|issued/i;
+const TIMETABLE_TITLE_PATTERN = /times|table|calendar|schedule/i;
+const YEAR_SPAN_PATTERN = /20\d\d ?[/–-] ?(20)?\d\d(?!\d)/;
+
+// A late hour in UTC, as in 23:00Z, may be the next day's local midnight, so such a date stays unreadable.
+const TRAILING_TIME_PATTERN = /[T ](?![12]\d:[\d:.]*Z)\d{1,2}:\d\d[\d:.+-]*Z?( ?[AP]M)?$/i;
+
+// "Printed on 3 May 2027" and "Updated May 2027", but not "Printable timetable for May 2027".
+const TIMESTAMP_PATTERN =
+    /\b(export|generat|print|updat|creat|download|issued)(.*\b\d\d?(?!\d).*|\w*:? \w+ 20\d\d$)/i;
 
 // The two-digit years from 40 are Hijri: 47 is 1447.
 const GREGORIAN_YEAR_PATTERN = /^(199\d|20\d\d|[0-3]\d)$/;
@@ -77,6 +86,17 @@ export function parseDateCells(cells, dateOrder) {
         : partsList;
 }
 
+/**
+ * A spreadsheet set to the other date order stores a typed 10/02 as 2 October, and leaves 13/02 as text.
+ * Returns `cells` with the stored dates swapped back, or null unless they hold both forms.
+ */
+export function swapStoredDates(cells) {
+    const hasBothForms = [SWAPPABLE_DATE_PATTERN, TYPED_DATE_PATTERN].every((pattern) =>
+        cells.some((cell) => pattern.test(cell)),
+    );
+    return hasBothForms ? cells.map((cell) => cell.replace(SWAPPABLE_DATE_PATTERN, '$1-$3-$2')) : null;
+}
+
 /** A cell of a month column, as a number from 1 to 12, or null. */
 export function parseMonth(cell) {
     const [word = ''] = listDateWords(cell);
@@ -84,18 +104,26 @@ export function parseMonth(cell) {
 }
 
 /**
- * The { year, month } at which a title such as "February / March 2026" starts; either may be null. Short
- * words ("may") and distant years ("Est. 2004") count only beside another part of a date.
+ * The { year, month } at which a title such as "February / March 2026" starts, and all its `months`. The
+ * first two may be null. A short word ("may") counts only before another part of a date, or at either end of
+ * a timetable's name. A distant year ("Est. 2004") or a span ("2026/27") counts only with a month.
  */
 export function parseTitle(title, currentYear) {
-    const words = TIMESTAMP_TITLE_PATTERN.test(title) ? [] : listDateWords(title);
+    const words = listDateWords(title.replace(TIMESTAMP_PATTERN, ''));
     const isDatePart = (word = '') => isNumber(word) || getMonthNumber(word) !== null;
     const isCertainName = (word, index) =>
-        words.length === 1 || (word.length > 3 && isFullMonthName(word)) || isDatePart(words[index + 1]);
+        words.length === 1 ||
+        (word.length > 3 && isFullMonthName(word)) ||
+        isDatePart(words[index + 1]) ||
+        ([0, words.length - 1].includes(index) && TIMETABLE_TITLE_PATTERN.test(title));
     const months = words.filter(isCertainName).map(getMonthNumber).filter(Boolean);
-    const years = words
-        .filter((word) => /^20\d\d$/.test(word) && (months.length > 0 || Math.abs(word - currentYear) <= 1))
-        .map(Number);
+    const isCertainYear = (word) =>
+        months.length > 0 || (Math.abs(word - currentYear) <= 1 && !YEAR_SPAN_PATTERN.test(title));
+    const years = words.filter((word) => /^20\d\d$/.test(word) && isCertainYear(word)).map(Number);
     const startsInPreviousYear = years.length === 1 && months[0] > months.at(-1);
-    return { year: startsInPreviousYear ? years[0] - 1 : (years[0] ?? null), month: months[0] ?? null };
+    return {
+        year: startsInPreviousYear ? years[0] - 1 : (years[0] ?? null),
+        month: months[0] ?? null,
+        months,
+    };
 }

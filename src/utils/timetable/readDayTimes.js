@@ -1,5 +1,5 @@
 import { findUnorderedPrayer, PRAYERS } from '@rehal/functions/domain/timetable/prayers';
-import { isMajority } from '../imports/cells.js';
+import { isMajority, resolveDittoMarks } from '../imports/cells.js';
 import { createMessage } from '../imports/messages.js';
 import { formatClockTime, parsePrayerMinutes } from './parseTime.js';
 
@@ -12,7 +12,6 @@ const POSSIBLE_HOURS = {
     isha: [13, 27],
 };
 const MAX_MAGHRIB_TO_ISHA_MINUTES = 6 * 60;
-const DITTO_PATTERN = /^(["“”„〃]+|''|,,|ditto)$/i;
 
 export function isPossibleTime(minutes, prayer) {
     const [earliestHour, latestHour] = POSSIBLE_HOURS[prayer];
@@ -28,12 +27,7 @@ function restoreTrailingZeros(cells) {
 }
 
 function listTimeCells(rows, columnIndex) {
-    const cells = [];
-    for (const row of rows) {
-        const cell = row.cells[columnIndex];
-        cells.push(DITTO_PATTERN.test(cell) ? (cells.at(-1) ?? cell) : cell);
-    }
-    return restoreTrailingZeros(cells);
+    return restoreTrailingZeros(resolveDittoMarks(rows.map((row) => row.cells[columnIndex])));
 }
 
 function findCellFault(text, minutes, prayer) {

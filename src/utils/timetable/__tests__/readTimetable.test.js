@@ -33,6 +33,16 @@ describe('dates', () => {
         ['digits alone', ['20270301'], ['2027-03-01']],
         ['a Hijri date in brackets', ['1 Mar 2027 (22 Ramadan)'], ['2027-03-01']],
         ['newest first', ['2027-03-02', '2027-03-01'], ['2027-03-01', '2027-03-02']],
+        [
+            'days that a spreadsheet stored as months',
+            ['2027-11-02', '2027-12-02', '13/02/2027'],
+            ['2027-02-11', '2027-02-12', '2027-02-13'],
+        ],
+        [
+            'two forms of date that agree',
+            ['2027-02-11', '2027-02-12', '13/02/2027'],
+            ['2027-02-11', '2027-02-12', '2027-02-13'],
+        ],
         ['a repeated row', ['2027-03-01', '2027-03-01'], ['2027-03-01']],
     ])('handles %s', (name, dates, expected) => {
         const reading = readDates(dates);
@@ -52,10 +62,21 @@ describe('dates', () => {
         expect(readLines([`Hijri,${HEADER}`, `24 Shaban,1,${TIMES}`]).questions).toEqual([]);
     });
 
-    test('a title names the month of numbered rows', () => {
-        expect(listDays(readLines(['Prayer times for June 2028', HEADER, `1,${TIMES}`]))).toEqual([
-            '2028-06-01',
-        ]);
+    test.each([
+        ['Prayer times for June 2028', '1', '2028-06-01'],
+        ['May Prayer Timetable', '1', '2027-05-01'],
+        ['Salah times - Apr', '1', '2027-04-01'],
+        ['May Allah accept your prayers', '1', '2027-02-01'],
+        ['Printable timetable for June 2027', '1', '2027-06-01'],
+        ['June 2027 (printed on 3 May 2027)', '1', '2027-06-01'],
+        ['Updated January 2027', '1', '2027-02-01'],
+        ['Leeds Islamic Centre', '1', '2027-02-01'],
+        ['Timetable 2026/27', '1 Feb', '2027-02-01'],
+    ])('under the title "%s", the date "%s" is %s', (title, date, expected) => {
+        expect(readLines([title, HEADER, `${date},${TIMES}`])).toMatchObject({
+            questions: [],
+            days: [{ day: expected }],
+        });
     });
 
     test('a sheet names the month of its rows', async () => {
@@ -120,6 +141,13 @@ describe('times', () => {
             `1,${TIMES},6:00`,
         ]);
         expect(reading).toMatchObject({ questions: [], mapping: { fajr: 1, dhuhr: 2, maghrib: 4 } });
+    });
+
+    test('a later time under a merged heading is not the start', () => {
+        expect(readLines([`${HEADER},`, `1,${TIMES},8:00`])).toMatchObject({
+            questions: [],
+            mapping: { isha: 5 },
+        });
     });
 
     test('a later header may respell a prayer', () => {

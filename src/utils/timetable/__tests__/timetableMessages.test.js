@@ -30,6 +30,22 @@ describe('questions', () => {
             [`Day,${HEADER}`, `Thu,1,${TIMES}`, `Fri,2,${TIMES}`],
             'areWeekdaysIgnored',
         ],
+        ['rows numbered under Dhu al-Hijjah', ['Dhu al-Hijjah 1448', HEADER, `1,${TIMES}`], 'date'],
+        ['the last days of a Hijri month', ['End of Ramadan', HEADER, `21,${TIMES}`, `22,${TIMES}`], 'date'],
+        ['numbered fasts alone', [HEADER.replace('Date', 'Fast'), `1,${TIMES}`, `2,${TIMES}`], 'firstDay'],
+        ['a local midnight written in UTC', [HEADER, `2027-05-31T23:00:00.000Z,${TIMES}`], 'firstDay'],
+        [
+            'titles that name different months',
+            ['Times for April', '14 March Road', HEADER, `1,${TIMES}`],
+            'areTitlesIgnored',
+        ],
+        ['a congregation time before the start', [`${HEADER},Fajr Jamaat`, `1,${TIMES},4:41`], 'fajr'],
+        ['an earlier time under a merged heading', [`${HEADER},`, `1,${TIMES},6:51`], 'isha'],
+        [
+            'a second Asr under a merged heading',
+            ['Date,Fajr,Dhuhr,Asr,,Maghrib,Isha', '1,5:09,12:18,3:02,3:46,5:40,7:06'],
+            'asr',
+        ],
         ['many columns without headings', [CONGREGATION_ROW], 'areColumnsConfirmed'],
         [
             'headings whose merged cells were lost',
@@ -99,6 +115,11 @@ describe('problems', () => {
         expect(readLines(lines).problems).toMatchObject([
             { reason: 'timetable.problems.misaligned', line: 3 },
         ]);
+    });
+
+    test('a day without times keeps its date in a file without dates', () => {
+        const reading = readLines([TIMES, 'TBC,TBC,TBC,TBC,TBC', TIMES]);
+        expect(listDays(reading)).toEqual(['2027-02-01', '2027-02-03']);
     });
 
     test('a day that the month lacks is a problem', () => {
