@@ -11,7 +11,16 @@ import MessageList from '../imports/MessageList';
 import QuestionCard from '../imports/QuestionCard';
 import SheetField from '../imports/SheetField';
 
-const FIELD_NAMES = ['name', 'lastName', 'className', 'guardianPhone', 'guardianName', 'guardianLastName'];
+const FIELD_NAMES = [
+    'name',
+    'lastName',
+    'className',
+    'section',
+    'guardianPhone',
+    'otherPhone',
+    'guardianName',
+    'guardianLastName',
+];
 
 export default function RosterSummary({ importer, plan }) {
     const { t } = useTranslation();

@@ -7,6 +7,8 @@ import { getHeadingKind, NAME_KINDS } from './headings.js';
 const HEADER_SEARCH_ROW_COUNT = 20;
 const TOTAL_PATTERN = /^(grand |sub)?(totals?|count)( (of )?(pupils|students))?[ :=\d]*$|^المجموع/i;
 const CLASS_LABEL_PATTERN = /^(class|group|halaqah?) ?: ?/i;
+const CLASS_TITLE_PATTERN =
+    /^(class|group|halaqah?|year|level|grade|hifz|qa['’]?idah?|nazi?rah) ?(\d.*|\b[a-z])$/i;
 const LONG_NUMBER_PATTERN = /\p{Nd}{5}/u;
 
 const getRowText = (row) => row.cells.filter(Boolean).join(' ');
@@ -21,10 +23,11 @@ function countHeadings({ cells }) {
     return namesOtherColumns || kinds.some((kind) => NAME_KINDS.includes(kind)) ? kinds.length : 0;
 }
 
-/** A lone cell is a title if it is labelled as a class, or stands apart directly above a header. */
+/** A lone cell is a title if it is labelled or numbered as a class, or stands apart directly above a header. */
 function isListTitle(row, previousRow, isAboveHeader) {
     if (CLASS_LABEL_PATTERN.test(getRowText(row))) return countFilledCells(row) <= 2;
-    return isAboveHeader && countFilledCells(row) === 1 && previousRow?.line !== row.line - 1;
+    if (countFilledCells(row) !== 1) return false;
+    return CLASS_TITLE_PATTERN.test(getRowText(row)) || (isAboveHeader && previousRow?.line !== row.line - 1);
 }
 
 function splitSheetIntoSections(rows) {

@@ -4,8 +4,9 @@ import { NAME_MAX_LENGTH } from '@rehal/functions/domain/schemas';
 import { countFilledCells, isMajority } from '../imports/cells.js';
 import { applyColumnChoices } from '../imports/columns.js';
 import { ImportError } from '../imports/importErrors.js';
-import { createColumnConfirmation, createMessage, createQuestion } from '../imports/messages.js';
+import { createMessage, createQuestion } from '../imports/messages.js';
 import { detectRosterColumns } from './detectRosterColumns.js';
+import { fillRepeatedCells } from './fillRepeatedCells.js';
 import { findRosterRows } from './findRosterRows.js';
 import { isScientificNotation, parsePhone } from './parsePhone.js';
 
@@ -15,6 +16,9 @@ const UNUSED_ROW_MAX_CELLS = 2;
 
 const PLACEHOLDER_PATTERN = /^([-–—?.0]+|n\/?a|none|nil|null|unknown|tb[acd])$/i;
 const SPREADSHEET_ERROR_PATTERN = /^#([A-Z/0]+[!?]|N\/A)/;
+const LIST_MARKER_PATTERN = /^(\p{Nd}{1,4} ?[.)-]|•) ?(?=\p{L})/u;
+// An e-mail address, a phone number, a label such as "Teacher: ", or a heading within the list.
+const NOT_A_NAME_PATTERN = /@|\d{5}|^[\p{L} ]+:( |$)|^(boys|girls)$/iu;
 const LOST_LETTERS_PATTERN = /\uFFFD|\?\?|\?\p{L}/u;
 
 function assertRowCount(rowCount, maximum) {
@@ -24,6 +28,13 @@ function assertRowCount(rowCount, maximum) {
     });
 }
 
+/** Class "5" and section "A" are the class "5 A". A class such as "5A" names its section already. */
+function addSection(className, section) {
+    if (!className || !section || getClassKey(className).endsWith(` ${getClassKey(section)}`))
+        return className;
+    return `${className} ${section}`;
+}
+
 function readFields({ cells }, mapping) {
     const getCell = (field) => cells[mapping[field]] ?? '';
     const getOptionalCell = (field) =>
@@ -31,10 +42,12 @@ function readFields({ cells }, mapping) {
             ? getCell(field)
             : getCell(field).replace(PLACEHOLDER_PATTERN, '');
     return {
-        name: getCell('name') && `${getCell('name')} ${getCell('lastName')}`.trim(),
-        className: getOptionalCell('className'),
+        name:
+            getCell('name') &&
+            `${getCell('name')} ${getCell('lastName')}`.trim().replace(LIST_MARKER_PATTERN, ''),
+        className: addSection(getOptionalCell('className'), getOptionalCell('section')),
         guardianName: `${getOptionalCell('guardianName')} ${getOptionalCell('guardianLastName')}`.trim(),
-        phoneText: getOptionalCell('guardianPhone'),
+        phoneText: getOptionalCell('guardianPhone') || getOptionalCell('otherPhone'),
     };
 }
 
@@ -46,7 +59,7 @@ function findFault({ name, className, guardianName, phoneText }) {
         if (SPREADSHEET_ERROR_PATTERN.test(text)) return ['spreadsheetError', text];
         if (text.length > NAME_MAX_LENGTH) return ['tooLong', text];
     }
-    if (!/\p{L}/u.test(name) || name.includes('@')) return ['notAName', name];
+    if (!/\p{L}/u.test(name) || NOT_A_NAME_PATTERN.test(name)) return ['notAName', name];
     if (isScientificNotation(phoneText)) return ['shortenedPhone', phoneText];
     return phoneText && !parsePhone(phoneText) ? ['notAPhone', phoneText] : null;
 }
@@ -100,9 +113,9 @@ function isUnusedRow(row, mapping) {
 }
 
 function readEntries(table, mapping) {
-    const rows = table.rows
+    const usedRows = table.rows.filter((row) => !isUnusedRow(row, mapping));
+    const rows = fillRepeatedCells(usedRows, mapping)
         .map((row) => ({ ...row, fields: readFields(row, mapping) }))
-        .filter((row) => !isUnusedRow(row, mapping))
         .map((row) => ({ ...row, fault: findFault(row.fields) }));
     const validRows = rows.filter((row) => !row.fault);
     const toProblem = ({ fault: [fault, text], ...row }) =>
@@ -118,9 +131,9 @@ function readEntries(table, mapping) {
     };
 }
 
-function listQuestions(mapping, needsConfirmation) {
+function listQuestions(mapping, columnQuestions, choices) {
     if (mapping.name === null) return [createQuestion('name', createMessage('roster.questions.nameColumn'))];
-    return needsConfirmation ? [createColumnConfirmation()] : [];
+    return columnQuestions.filter(({ choiceName }) => choices[choiceName] === undefined);
 }
 
 /**
@@ -134,11 +147,11 @@ export function readRoster(tableRows, choices = {}) {
     if (table.rows.length === 0)
         throw new ImportError('The table has no data rows', 'roster.errors.noPupils');
 
-    const { mapping: detectedMapping, isCertain } = detectRosterColumns(table);
+    const { mapping: detectedMapping, questions: columnQuestions } = detectRosterColumns(table);
     const mapping = applyColumnChoices(detectedMapping, choices);
     return {
         ...readEntries(mapping.name === null ? { ...table, rows: [] } : table, mapping),
-        questions: listQuestions(mapping, !isCertain && !choices.areColumnsConfirmed),
+        questions: listQuestions(mapping, columnQuestions, choices),
         columns: table.columns,
         mapping,
         sheetNames: table.sheetNames,

@@ -37,6 +37,31 @@ test.each([
     ['a labelled class above the list', ['Class: Hifz 2', 'Name,Phone', `Aisha Noor,${PHONE}`]],
     ['two numbers in a cell', ['Name,Class,Phone', `Aisha Noor,Hifz 2,${PHONE} (mum) / 07700 900102`]],
     ['spare numbered rows', ['No.,Name,Class,Phone', `1,Aisha Noor,Hifz 2,${PHONE}`, '2,,,']],
+    [
+        'a form that the parent filled in',
+        ['Your name,Child’s name,Class,Phone', `Sana Noor,Aisha Noor,Hifz 2,${PHONE}`],
+    ],
+    [
+        'the parent’s name in two columns',
+        ['First name,Last name,Child’s name,Class,Phone', `Sana,Noor,Aisha Noor,Hifz 2,${PHONE}`],
+    ],
+    [
+        'the person in brackets',
+        ['Name (parent),Name (child),Class,Phone', `Sana Noor,Aisha Noor,Hifz 2,${PHONE}`],
+    ],
+    ['a student number first', ['Student #,Name,Class,Phone', `S1001,Aisha Noor,Hifz 2,${PHONE}`]],
+    [
+        'other groups first',
+        ['Name,Ethnic group,Age group,Class,Phone', `Aisha Noor,Somali,7-9,Hifz 2,${PHONE}`],
+    ],
+    ['a class and its section', ['Name,Class,Section,Phone', `Aisha Noor,Hifz,2,${PHONE}`]],
+    ['a class that names its section', ['Name,Class,Section,Phone', `Aisha Noor,Hifz 2,2,${PHONE}`]],
+    [
+        'the pupil’s own phone first',
+        ['Name,Class,Student mobile,Parent mobile', `Aisha Noor,Hifz 2,07700 900999,${PHONE}`],
+    ],
+    ['a numbered name', ['Name,Class,Phone', `1. Aisha Noor,Hifz 2,${PHONE}`]],
+    ['a slash after the area code', ['Name,Class,Phone', 'Aisha Noor,Hifz 2,07700/900101']],
     ['no headings', [`1\tAisha Noor\tHifz 2\t${PHONE}`]],
 ])('reads %s', (kind, lines) => {
     expect(readLines(lines)).toMatchObject({
@@ -74,6 +99,51 @@ test('titled lists name their classes', () => {
         `${PHONE},Idris`,
     ]);
     expect(listNamesAndClasses(reading)).toEqual(['Aisha/Hifz 2', 'Idris/Qaida 1']);
+});
+
+test('a class on a row of its own names the pupils below it', () => {
+    const reading = readLines(['Name', 'Hifz 2', 'Aisha', 'Class B', 'Idris']);
+    expect(listNamesAndClasses(reading)).toEqual(['Aisha/Hifz 2', 'Idris/Class B']);
+});
+
+test('a class merged down its rows applies to them all', () => {
+    const reading = readLines(['Class,Name', 'Hifz,Aisha', ',Omar', ',Sara', 'Qaida,Idris', ',Huda']);
+    expect(listNamesAndClasses(reading)).toEqual([
+        'Aisha/Hifz',
+        'Omar/Hifz',
+        'Sara/Hifz',
+        'Idris/Qaida',
+        'Huda/Qaida',
+    ]);
+});
+
+test('an occasional blank class stays blank', () => {
+    const reading = readLines(['Name,Class', 'Aisha,Hifz', 'Omar,', 'Idris,Qaida']);
+    expect(listNamesAndClasses(reading)).toEqual(['Aisha/Hifz', 'Omar/', 'Idris/Qaida']);
+});
+
+test.each(['""""', 'ditto', 'Same as above'])('%s repeats the cell above', (mark) => {
+    const { entries } = readLines(['Name,Class,Phone', `Aisha,Hifz 2,${PHONE}`, `Idris,${mark},${mark}`]);
+    expect(entries[1]).toMatchObject({ className: 'Hifz 2', guardianPhone: PHONE });
+});
+
+test.each([
+    ['Mother mobile', PHONE],
+    ['Emergency contact', ''],
+])('a missing phone beside "%s" is read as "%s"', (heading, expected) => {
+    const { entries } = readLines([
+        `Name,Father mobile,${heading}`,
+        'Aisha,07700 900999,',
+        `Idris,,${PHONE}`,
+    ]);
+    expect(entries[1].guardianPhone).toBe(expected);
+});
+
+test('lists side by side ask which columns to use', () => {
+    expect(readLines(['Name,Class,,Name,Class', 'Aisha,Hifz 2,,Idris,Qaida 1']).questions).toMatchObject([
+        { choiceName: 'name' },
+        { choiceName: 'className' },
+    ]);
 });
 
 test('similar sheets name their classes, and other sheets are left out', async () => {
@@ -123,10 +193,13 @@ test.each(['n/a', '-', '0'])('the placeholder %s is no phone number', (placehold
 test.each([
     ['missingName', `,${PHONE}`],
     ['notAName', `12345,${PHONE}`],
+    ['notAName', 'Teacher: Kareem,'],
+    ['notAName', 'Girls,'],
     ['tooLong', `${'a'.repeat(81)},${PHONE}`],
     ['lostLetters', `Ay\uFFFDe,${PHONE}`],
     ['spreadsheetError', `#REF!,${PHONE}`],
     ['notAPhone', 'Idris,ask mum'],
+    ['notAPhone', 'Idris,07700 9OO101'],
     ['shortenedPhone', 'Idris,4.47701E+11'],
 ])('a row with %s is named by its line and left out', (fault, line) => {
     expect(readLines(['Name,Phone', `Aisha,${PHONE}`, '', line])).toMatchObject({
