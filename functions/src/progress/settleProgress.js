@@ -6,17 +6,18 @@ export function setBadge(transaction, { studentId, code, earnedAt }) {
 }
 
 /** `retentionStartDay` can only move `firstDay` forward. */
-function planChanges(progress, { now, retentionStartDay = '' }) {
+function planChanges(progress, { now, eligibleMonths, retentionStartDay = '' }) {
     const storedFirstDay = progress.firstDay ?? '';
     const firstDay = retentionStartDay > storedFirstDay ? retentionStartDay : storedFirstDay;
-    const dueCodes = listDueBadgeCodes(progress, now);
+    const dueCodes = listDueBadgeCodes(progress, now, eligibleMonths);
     const prunedFields = hasDaysBefore(progress, firstDay) ? pruneDays(progress, firstDay) : null;
     return dueCodes.length > 0 || prunedFields ? { dueCodes, prunedFields } : null;
 }
 
 /**
  * Awards the badges that are due and drops expired days. `snapshot` may be out of date: it only decides
- * whether to open a transaction, so that the usual case costs no read. `options` is { now, retentionStartDay? }.
+ * whether to open a transaction, so that the usual case costs no read.
+ * `options` is { now, eligibleMonths?, retentionStartDay? }.
  */
 export async function settleProgress(store, snapshot, options) {
     if (!planChanges(snapshot, options)) return;

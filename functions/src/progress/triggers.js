@@ -2,13 +2,18 @@ import { defineSchedule, defineWriteTrigger } from '../core/defineFunction.js';
 import { runEach } from '../core/runEach.js';
 import { openStore } from '../core/store.js';
 import { allInstitutions } from '../domain/people/queries.js';
-import { getEarliestCurrentMonth } from '../domain/progress/badges.js';
+import { getEarliestCurrentMonth, listMonthsWithAbsences } from '../domain/progress/badges.js';
 import { getRetentionStartDay } from '../domain/progress/days.js';
 import { progressPage } from '../domain/progress/queries.js';
 import { settleProgress } from './settleProgress.js';
 
-export const onProgressWritten = defineWriteTrigger('progress', async ({ after, store, now }) => {
-    if (after) await settleProgress(store, after, { now });
+/**
+ * A past month that is being entered register by register looks perfect until its first absence. So this
+ * awards perfect_month only when an absence is corrected, and leaves other months to closeProgressMonth.
+ */
+export const onProgressWritten = defineWriteTrigger('progress', async ({ before, after, store, now }) => {
+    if (after)
+        await settleProgress(store, after, { now, eligibleMonths: listMonthsWithAbsences(before ?? {}) });
 });
 
 export async function settleInstitutionProgress(store, now) {

@@ -124,8 +124,18 @@ describe('perfect_month', () => {
         await closeMonthBefore('2027-02');
         expect(await listBadgeCodes()).toEqual([]);
 
+        const before = await getProgress();
         await register.markStudent(studentId, 'excused');
+        await school.runTrigger('onProgressWritten', { before, after: await getProgress() });
+        expect(await listBadgeCodes()).toEqual(['perfect_month']);
+    });
+
+    test('waits for the next monthly job when a finished month is entered afterwards', async () => {
+        await closeMonthBefore('2027-02');
+        await writeCounters({ present: 1 });
         await runProgressTrigger(school, studentId);
+        expect(await listBadgeCodes()).toEqual([]);
+        await closeMonthBefore('2027-03');
         expect(await listBadgeCodes()).toEqual(['perfect_month']);
     });
 

@@ -38,25 +38,34 @@ function sumCountersByMonth(progress) {
     return new Map([...entriesByMonth].map(([month, entries]) => [month, sumCounters(entries)]));
 }
 
-function countPerfectMonths(progress, currentMonth) {
-    const isPerfect = ([month, counters]) => month < currentMonth && getAttendanceRate(counters) === 1;
+export function listMonthsWithAbsences(progress) {
+    return [...sumCountersByMonth(progress)].filter(([, { absent }]) => absent > 0).map(([month]) => month);
+}
+
+function countPerfectMonths(progress, isEligibleMonth) {
+    const isPerfect = ([month, counters]) => isEligibleMonth(month) && getAttendanceRate(counters) === 1;
     return [...sumCountersByMonth(progress)].filter(isPerfect).length;
 }
 
 /** The value that each kind of badge compares with its `target`. */
-function getValuesByKind(progress, currentMonth) {
+function getValuesByKind(progress, isEligibleMonth) {
     return {
         surah: progress.totals?.surahsVerified ?? 0,
         streak: countLongestStreak(progress),
-        month: countPerfectMonths(progress, currentMonth),
+        month: countPerfectMonths(progress, isEligibleMonth),
         points: progress.points ?? 0,
         verses: progress.totals?.versesVerified ?? 0,
     };
 }
 
-/** The codes of the badges that `progress` qualifies for and does not hold yet. */
-export function listDueBadgeCodes(progress, now) {
-    const values = getValuesByKind(progress, getEarliestCurrentMonth(now));
+/**
+ * The codes of the badges that `progress` qualifies for and does not hold yet. If `eligibleMonths` is given,
+ * no other month can earn perfect_month.
+ */
+export function listDueBadgeCodes(progress, now, eligibleMonths) {
+    const currentMonth = getEarliestCurrentMonth(now);
+    const isEligibleMonth = (month) => month < currentMonth && (eligibleMonths?.includes(month) ?? true);
+    const values = getValuesByKind(progress, isEligibleMonth);
     return [...SINGLE_BADGES, ...listVerseMilestones(Math.floor(values.verses / VERSES_PER_MILESTONE))]
         .filter(({ code, kind, target }) => values[kind] >= target && !progress.badges?.[code])
         .map(({ code }) => code);
@@ -90,7 +99,7 @@ function measureMonthDistance(progress, today) {
  * that an absence has ruled out until next month.
  */
 export function listLockedBadges(progress, today) {
-    const values = getValuesByKind(progress, getMonth(today));
+    const values = getValuesByKind(progress, (month) => month < getMonth(today));
     const nextMilestone = listVerseMilestones(listEarnedMilestones(progress).length + 1).at(-1);
 
     function measureBadge({ kind, target }) {
