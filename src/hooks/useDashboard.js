@@ -5,7 +5,8 @@ import { getAttentionPercent, listStudentsNeedingAttention } from '@rehal/functi
 import { listClosedSessions } from '@rehal/functions/domain/reports/classMonths';
 import { summarizeAttendance } from '@rehal/functions/domain/reports/dashboard';
 import { attendanceBySessionsAndStatuses } from '@rehal/functions/domain/reports/queries';
-import { addMonths, getMonth } from '@rehal/functions/domain/time';
+import { addMonths, DAY_MS, getMonth } from '@rehal/functions/domain/time';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useViewer } from '../context/ViewerContext';
 import { useClasses } from './useClasses';
@@ -19,7 +20,29 @@ const ATTENDING_STATUSES = MARKED_STATUSES.filter(isAttending);
 // Firestore's limit applies to the product of the sizes of a query's `in` filters.
 const SESSIONS_PER_COUNT = IN_FILTER_MAX_VALUES / ATTENDING_STATUSES.length;
 
-/** summarizeAttendance for this month and the last, with their closed `sessions` and `flaggedStudents`. */
+const getSummaryKey = (institutionId) => [institutionId, 'attendanceSummary'];
+
+/** Persists `summary`, since classMonths is too large to persist. Returns today's saved one, with `savedAt`. */
+function useSavedSummary(summary) {
+    const { institutionId } = useViewer();
+    const queryClient = useQueryClient();
+    const today = useToday();
+    const { data: savedSummary, dataUpdatedAt } = useQuery({
+        queryKey: getSummaryKey(institutionId),
+        queryFn: skipToken,
+        gcTime: DAY_MS,
+        meta: { retention: 'recent' },
+    });
+    useEffect(() => {
+        if (summary) queryClient.setQueryData(getSummaryKey(institutionId), summary);
+    }, [queryClient, institutionId, summary]);
+    return savedSummary?.day === today ? { ...savedSummary, savedAt: dataUpdatedAt } : undefined;
+}
+
+/**
+ * summarizeAttendance for this month and the last, with their closed `sessions` and `flaggedStudents`.
+ * Until the server answers, it is the summary saved earlier today, which has `savedAt`.
+ */
 export function useRecentAttendance() {
     const attentionPercent = getAttentionPercent(useViewer().institution);
     const today = useToday();
@@ -33,7 +56,8 @@ export function useRecentAttendance() {
         const activeClasses = classes.filter((schoolClass) => !schoolClass.isArchived);
         return {
             ...summarizeAttendance({ classes, sessions, today }),
-            sessions,
+            day: today,
+            sessions: sessions.map(({ classId, day }) => ({ classId, day })),
             flaggedStudents: listStudentsNeedingAttention({
                 classes: activeClasses,
                 sessions,
@@ -42,7 +66,8 @@ export function useRecentAttendance() {
             }),
         };
     }, [classes, classMonths, today, attentionPercent]);
-    return { ...result, data };
+    const savedSummary = useSavedSummary(data);
+    return { ...result, data: data ?? savedSummary };
 }
 
 /**

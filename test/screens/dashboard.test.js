@@ -1,7 +1,8 @@
-import { DAY_MS, MINUTE_MS } from '@rehal/functions/domain/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@rehal/functions/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CLOSED_SESSION, OPEN_SESSION, SCANNED_RECORD } from './support/attendanceRecords';
 import { pressButton } from './support/interactions';
+import { createMemoryBackend } from './support/memoryBackend';
 import { buildStoredStudent } from './support/peopleRecords';
 import { BASE_RECORDS, NOW, TODAY } from './support/records';
 import { advanceTime, flushUpdates, renderApp } from './support/renderApp';
@@ -121,4 +122,34 @@ test('the checklist ticks off the steps that are done', async () => {
 test('the checklist does not return after a long holiday', async () => {
     await renderDashboard({ classMonths: [], sessions: [] });
     expect(screen.queryByText('Getting started')).toBeNull();
+});
+
+describe('reopened while the server does not answer', () => {
+    async function reopenDashboard(delayMs) {
+        await advanceTime(SECOND_MS);
+        screen.unmount();
+        jest.setSystemTime(NOW + delayMs);
+        const backend = { ...createMemoryBackend({ records: BASE_RECORDS }), watch: () => () => {} };
+        await renderApp({ userId: 'admin', path: 'dashboard', services: { backend } });
+    }
+
+    test('shows the figures saved earlier today', async () => {
+        await renderDashboard();
+        await reopenDashboard(MINUTE_MS);
+        expect(screen.getByText('2 of 3 · 1 of 2 registers')).toBeOnTheScreen();
+    });
+
+    test('does not flag a register that fell due since', async () => {
+        await renderDashboard({ classMonths: [DECEMBER], sessions: [] });
+        await reopenDashboard(30 * MINUTE_MS);
+        expect(screen.getByText('0 of 2 registers')).toBeOnTheScreen();
+        expect(screen.queryByText('Hifz 2 has no register')).toBeNull();
+    });
+
+    test('does not show yesterday’s figures as today’s', async () => {
+        await renderDashboard();
+        await reopenDashboard(DAY_MS);
+        expect(screen.getByText('Reports')).toBeOnTheScreen();
+        expect(screen.queryByText('67%')).toBeNull();
+    });
 });

@@ -24,7 +24,9 @@ import { listSetupSteps } from '../../utils/reports/setupSteps';
 function Overview({ summaries, attendance }) {
     const { institution, timezone } = useViewer();
     const today = useToday();
-    const now = useCurrentMinute();
+    const currentMinute = useCurrentMinute();
+    // A saved summary cannot tell whether the registers that fell due after it were taken.
+    const now = attendance.savedAt ?? currentMinute;
     const classes = summaries.map((summary) => summary.schoolClass);
     const setupSteps = listSetupSteps({
         institution,
