@@ -1,3 +1,4 @@
+import { localizeStudentName } from '../utils/people/localizeStudentName';
 import { useClasses } from './useClasses';
 import { combineResults, useLiveDocuments } from './useLiveData';
 
@@ -12,7 +13,10 @@ export function usePupilNames(studentIds) {
     const result = combineResults({ classes, students });
     const findName = (id) =>
         findRosterName(classes.data, id) ?? students.data.find((student) => student.id === id)?.name;
-    return { ...result, data: result.data && new Map(studentIds.map((id) => [id, findName(id)])) };
+    return {
+        ...result,
+        data: result.data && new Map(studentIds.map((id) => [id, localizeStudentName(findName(id))])),
+    };
 }
 
 /** Undefined until it is known. */

@@ -1,5 +1,7 @@
+import { ERASED_NAME } from '@rehal/functions/domain/people/removal';
 import { formatDay, formatList, joinDetails } from '../../utils/format';
 import { html, renderPrintDocument } from '../../utils/html';
+import { getRowTitle } from '../../utils/reports/reportRows';
 import i18n, { activateLanguage } from '../i18n';
 import { resolveLanguage } from '../languages';
 
@@ -50,6 +52,10 @@ describe('in Arabic', () => {
 
     test('a subtitle that starts with a Latin name stays right to left', () => {
         expect(joinDetails('Hifz 2', 'اليوم')).toBe('\u200F\u2068Hifz 2\u2069 · اليوم');
+    });
+
+    test('an erased student’s stored name is translated', () => {
+        expect(getRowTitle({ name: ERASED_NAME }, 'student')).toBe('طالب سابق');
     });
 
     test('a printed page is right to left', () => {

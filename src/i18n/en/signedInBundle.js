@@ -15,6 +15,23 @@ import tasks from './tasks.json';
 import timetable from './timetable.json';
 import today from './today.json';
 
-export const strings = { announcements, attendance, dashboard, imports, memorisation, notifications, paths, people, profile, progress, remembrance, reports, roster, tasks, timetable, today };
+export const strings = {
+    announcements,
+    attendance,
+    dashboard,
+    imports,
+    memorisation,
+    notifications,
+    paths,
+    people,
+    profile,
+    progress,
+    remembrance,
+    reports,
+    roster,
+    tasks,
+    timetable,
+    today,
+};
 
 export { enGB as dateLocale } from 'date-fns/locale/en-GB';

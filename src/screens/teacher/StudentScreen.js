@@ -18,6 +18,7 @@ import { useViewer } from '../../context/ViewerContext';
 import { usePeriod } from '../../hooks/usePeriod';
 import { usePupil, useStudentReports } from '../../hooks/useStudentReports';
 import { formatList, joinDetails } from '../../utils/format';
+import { localizeStudentName } from '../../utils/people/localizeStudentName';
 import { listClassNames } from '../../utils/roster';
 
 function StudentStatus({ record }) {
@@ -84,7 +85,7 @@ export default function StudentScreen({ route, navigation }) {
     );
     return (
         <Screen
-            title={student?.name ?? t('reports.columns.student')}
+            title={localizeStudentName(student?.name) ?? t('reports.columns.student')}
             subtitle={subtitle}
             action={student && isAdmin && editButton}
             footer={student && printButton}

@@ -2,6 +2,7 @@ import { groupBy, listUnique } from '@rehal/functions/domain/arrays';
 import { resolveStatus, toHistoryEntry } from '@rehal/functions/domain/attendance/history';
 import { listEnrolledStudentIds, listExpectedStudentIds } from '@rehal/functions/domain/attendance/session';
 import { compareByName } from '@rehal/functions/domain/text';
+import { localizeStudentName } from '../people/localizeStudentName';
 
 /** A local change is { studentId, entry, isPending, createdAt }: a history entry made on this device. */
 export function listLocalMarks(outboxItems, { sessionId, userId }) {
@@ -38,7 +39,7 @@ export function buildRegisterRows({ roster, session, records, localChanges }) {
         const history = [...storedHistory, ...unsettledChanges.map(({ entry }) => entry)];
         return {
             id: studentId,
-            name: roster[studentId].name,
+            name: localizeStudentName(roster[studentId].name),
             history,
             isPending: unsettledChanges.some((change) => change.isPending),
             ...resolveStatus(history, session, expectedIds.has(studentId)),

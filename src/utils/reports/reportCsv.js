@@ -2,6 +2,7 @@ import { groupBy, listUnique } from '@rehal/functions/domain/arrays';
 import i18n from '../../i18n/i18n';
 import { buildCsvFile } from '../csv';
 import { formatList } from '../format';
+import { localizeStudentName } from '../people/localizeStudentName';
 import { METRICS } from './metrics';
 import { listReportRows } from './reportRows';
 
@@ -10,7 +11,7 @@ const LABEL_COLUMNS = {
     day: { day: (row) => row.id },
     month: { month: (row) => row.id },
     student: {
-        student: (row) => row.name,
+        student: (row) => localizeStudentName(row.name),
         class: (row) => formatList(row.classNames),
         enrolment: (row) => i18n.t(row.hasLeft ? 'reports.left' : 'reports.enrolled'),
     },
@@ -67,7 +68,7 @@ export function buildRegisterGridCsv(report) {
         ...listValueHeaders(METRICS.attendance),
     ];
     const rows = report.enrolments.map((row) => [
-        row.name,
+        localizeStudentName(row.name),
         row.className,
         ...days.map((day) => getStatusCell(row, day)),
         ...listValueCells(METRICS.attendance, row.counters),

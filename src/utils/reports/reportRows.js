@@ -2,6 +2,7 @@ import { compareByName } from '@rehal/functions/domain/text';
 import { countDaysBetween } from '@rehal/functions/domain/time';
 import i18n from '../../i18n/i18n';
 import { formatDay, formatList, formatMonth, joinDetails } from '../format';
+import { localizeStudentName } from '../people/localizeStudentName';
 import { hasRecords } from './metrics';
 
 export const LABEL_COLUMN_KEY = 'label';
@@ -43,7 +44,7 @@ export function listReportRows(report, { metric, grouping, sort }) {
 
 export function getRowTitle(row, grouping) {
     if (grouping === 'day') return formatDay(row.id, 'medium');
-    return grouping === 'month' ? formatMonth(row.id) : row.name;
+    return grouping === 'month' ? formatMonth(row.id) : localizeStudentName(row.name);
 }
 
 export function getRowSubtitle(row, grouping, report) {
