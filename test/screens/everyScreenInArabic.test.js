@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { LANGUAGES } from '../../src/i18n/languages';
 import { requireDirectory } from '../jest/requireDirectory';
 import { setSavedLanguage } from './support/language';
 import { BASE_RECORDS } from './support/records';
@@ -31,7 +32,12 @@ test.each(ROWS)(
 
         const screenText = listTexts(screen.toJSON()).join(' ');
         const recordWords = listLatinWords(JSON.stringify([BASE_RECORDS, options]));
-        const allowedWords = new Set([...recordWords, ...PRODUCT_NAMES, ...CREDITED_NAMES]);
+        const allowedWords = new Set([
+            ...recordWords,
+            ...PRODUCT_NAMES,
+            ...CREDITED_NAMES,
+            LANGUAGES.en.name,
+        ]);
         expect(screenText).toMatch(ARABIC_WORD_PATTERN);
         expect(
             listLatinWords(screenText)
