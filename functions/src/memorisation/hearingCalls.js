@@ -16,7 +16,7 @@ import {
     clearClaims,
     listClaimedVerses,
 } from '../domain/memorisation/verseProgress.js';
-import { getStudentAudience, STAFF_ROLES } from '../domain/people/access.js';
+import { canManageClass, getStudentAudience, STAFF_ROLES } from '../domain/people/access.js';
 import { createPushGateway } from '../notifications/pushGateway.js';
 import { settleAward } from './awards.js';
 import {
@@ -33,7 +33,9 @@ const toResponse = ({ id, award }) => ({ hearingId: id, points: award.verseCount
 
 /** A verse counts in one class: the requested one, or else one that the caller teaches the student in. */
 function chooseClassId(student, membership, requestedClassId) {
-    const classId = [requestedClassId, ...membership.classIds].find((id) => student.classIds.includes(id));
+    const classId = [requestedClassId, ...membership.classIds].find(
+        (id) => student.classIds.includes(id) && canManageClass(membership, id),
+    );
     return classId ?? student.classIds[0] ?? null;
 }
 

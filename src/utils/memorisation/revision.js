@@ -1,11 +1,18 @@
 // A "portion" is { passages, dueDay }: consecutive verses within one juz, to be revised in one sitting.
-import { findJuz, getSurah } from '@rehal/functions/domain/memorisation/quran';
+import { findJuz, getSurah, listJuzPassages } from '@rehal/functions/domain/memorisation/quran';
 import { ESTABLISHED_LEVEL } from '@rehal/functions/domain/memorisation/schedule';
+
+function splitByJuz(range) {
+    const juzPassages = listJuzPassages(findJuz(range.surah, range.fromVerse));
+    const { toVerse } = juzPassages.find(({ surah }) => surah === range.surah);
+    if (range.toVerse <= toVerse) return [range];
+    return [{ ...range, toVerse }, ...splitByJuz({ ...range, fromVerse: toVerse + 1 })];
+}
 
 /** Every scheduled range, in the Qur'an's order: integer keys iterate in ascending order. */
 function listRanges(summary) {
     return Object.entries(summary.surahs).flatMap(([surah, { schedule }]) =>
-        schedule.map((range) => ({ ...range, surah: Number(surah) })),
+        schedule.flatMap((range) => splitByJuz({ ...range, surah: Number(surah) })),
     );
 }
 

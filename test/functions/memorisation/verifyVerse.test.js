@@ -205,6 +205,14 @@ describe('points', () => {
         });
     });
 
+    test('verses do not count in a class that the caller does not teach', async () => {
+        const otherClassId = await school.addClass('Fiqh 1');
+        const classIds = [classroom.classId, otherClassId];
+        await school.call('saveStudent', school.adminId, { studentId, name: 'Maryam Khan', classIds });
+        await verifyIkhlas({ classId: otherClassId });
+        expect(await listHearings(classroom, studentId)).toMatchObject([{ classId: classroom.classId }]);
+    });
+
     test('verses count in the student’s own class, whatever classId is sent', async () => {
         const otherClassId = await school.addClass('Fiqh 1');
         await verifyIkhlas({ classId: otherClassId });

@@ -97,6 +97,15 @@ describe('revision', () => {
         ]);
     });
 
+    test('a range that was verified at once is split at each juz', () => {
+        const portions = listDuePortions(buildHistory({ lessons: [[2, 1, 286]] }), addDays(DAY, 1));
+        expect(describePortions(portions)).toEqual([
+            'Al-Baqara, verses 1–141',
+            'Al-Baqara, verses 142–252',
+            'Al-Baqara, verses 253–286',
+        ]);
+    });
+
     test.each([1, 2, 30])('a hafiz’s starting record has %i juz due after as many days', (dayCount) => {
         expect(
             listDuePortions(buildHistory({ juzNumbers: JUZ_NUMBERS }), addDays(DAY, dayCount)),
