@@ -1,21 +1,15 @@
 // The "log" is what makes each notification show once. Both of its maps are keyed by notification id:
 // `noticeTimes` holds when a notice was handled, and `reminderTimes` when a reminder fires or fired.
 import { isReminderCurrent } from '@rehal/functions/domain/notifications/dueReminders';
-import { DAY_MS, getClockTime } from '@rehal/functions/domain/time';
+import { DAY_MS } from '@rehal/functions/domain/time';
 import { buildNotification, getNotificationId } from './describeNotice';
+import { isQuietTime } from './isQuietTime';
 import { listAssignmentReminders, planReminders } from './planReminders';
 
 export const EMPTY_LOG = { noticeTimes: {}, reminderTimes: {} };
 
 const NOTICE_MAX_AGE_MS = 7 * DAY_MS;
 const LOG_RETENTION_MS = NOTICE_MAX_AGE_MS + DAY_MS;
-const QUIET_HOURS = { from: '22:00', until: '07:00' };
-
-// iOS tends to run the background task overnight.
-function isQuietTime(now, timezone) {
-    const clockTime = getClockTime(now, timezone);
-    return clockTime >= QUIET_HOURS.from || clockTime < QUIET_HOURS.until;
-}
 
 function listFeedEntries(snapshot) {
     const { membership, feed } = snapshot;

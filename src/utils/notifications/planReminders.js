@@ -7,6 +7,7 @@ import i18n from '../../i18n/i18n';
 import { joinDetails } from '../format';
 import { getViewerKey } from '../viewers';
 import { buildNotification, getNotificationId } from './describeNotice';
+import { isQuietTime } from './isQuietTime';
 import { REMEMBRANCE_REMINDERS } from './preferences';
 import { getPrayerDayRange } from './reminderSources';
 
@@ -74,7 +75,8 @@ export function listAssignmentReminders(snapshot, preferences) {
         .filter(({ preferenceName }) => preferences[preferenceName])
         .flatMap(({ notice, at }) => {
             const notification = buildNotification(notice, snapshot);
-            return notification ? [{ ...notification, at }] : [];
+            const isSilent = isQuietTime(at, snapshot.institution.timezone);
+            return notification ? [{ ...notification, at, isSilent }] : [];
         });
 }
 

@@ -107,6 +107,15 @@ describe('due work', () => {
         (fields) => expect(planWith({ assignments: [buildDueAssignment(fields)] })).toEqual([]),
     );
 
+    test.each([
+        ['20:00', [false, false]],
+        ['22:30', [true, false]],
+        ['23:59', [true, true]],
+    ])('at %s has silent reminders only during quiet hours', (dueTime, expectedSilences) => {
+        const assignments = [buildDueAssignment({ dueAt: Date.parse(`2027-01-09T${dueTime}:00Z`) })];
+        expect(planWith({ assignments }).map(({ isSilent }) => isSilent)).toEqual(expectedSilences);
+    });
+
     test('of a child in another institution names that child, and opens for them', () => {
         const [reminder] = planWith({
             otherSnapshots: [
