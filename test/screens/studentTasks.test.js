@@ -103,6 +103,14 @@ describe('a submission made offline', () => {
         expect(screen.queryByText('Submitted')).toBeNull();
     });
 
+    test('is reported as not saved if the task became missed', async () => {
+        act(() => backend.setRecords('assignments', [buildAssignmentRecord({ status: 'missed' })]));
+
+        await setDeviceState({ isOnline: true });
+
+        expect(screen.getByText(/was not saved. This can no longer be submitted/)).toBeOnTheScreen();
+    });
+
     test('is reported as not saved if the task was withdrawn', async () => {
         act(() => backend.setRecords('assignments', []));
 
