@@ -8,6 +8,7 @@ import { buildAssignmentRecord, PATH, PATH_RECORDS, TASK, TASK_RECORDS } from '.
 
 const CALLS = {
     approveAssignment: () => ({}),
+    deleteDailyCopy: () => ({}),
     revokeApproval: () => ({}),
     takeOverTasks: () => ({ taskCount: 2 }),
 };
@@ -268,6 +269,20 @@ describe('a task’s menu', () => {
         await answerDialog(true);
 
         expect(listWrites(backend, 'tasks')).toMatchObject([{ operation: 'delete', id: TASK.id }]);
+    });
+
+    test('lets a teacher delete one day of a daily activity', async () => {
+        const copy = { ...TASK, seriesId: 'series', createdBy: null };
+        const { backend } = await renderStaffApp(`tasks/${TASK.id}`, { tasks: [copy] });
+        await pressButton('More actions');
+        await pressButton(/Delete this day/);
+
+        await answerDialog(true);
+
+        expect(backend.call.mock.lastCall.slice(0, 2)).toMatchObject([
+            'deleteDailyCopy',
+            { taskId: TASK.id },
+        ]);
     });
 
     test('offers a co-teacher Take over instead of Edit once the author has left', async () => {

@@ -1,3 +1,4 @@
+export { deleteDailyCopy } from './deleteDailyCopy.js';
 export { approveAssignment, returnAssignment, revokeApproval } from './reviewCalls.js';
 export { takeOverTasks } from './takeOverTasks.js';
 export { onClassRosterChanged, onTaskWritten } from './triggers.js';

@@ -39,7 +39,7 @@ export async function syncSeries(transaction, { series, clock, announcesAddition
     const storedCopy = recentCopies.find((copy) => copy.day === today) ?? null;
     const earlierCopies = recentCopies.filter((copy) => copy !== storedCopy);
 
-    if (repeatsOn(series.repeat, today)) {
+    if (repeatsOn(series.repeat, today) && series.skippedDay !== today) {
         const id = getCopyId(series.id, today);
         await saveCopy(transaction, {
             storedCopy,

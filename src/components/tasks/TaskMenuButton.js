@@ -9,6 +9,7 @@ import { confirmAction, showErrorToast, showToast } from '../../context/feedback
 import { useViewer } from '../../context/ViewerContext';
 import { useAuthoredDocument } from '../../hooks/useAuthoredDocument';
 import { useCall } from '../../hooks/useCall';
+import { useConfirmedCall } from '../../hooks/useConfirmedCall';
 import ActionsMenuButton from './ActionsMenuButton';
 
 export default function TaskMenuButton({ task, schoolClass }) {
@@ -18,6 +19,7 @@ export default function TaskMenuButton({ task, schoolClass }) {
     const { id: taskId, classId, seriesId, createdBy } = task;
     const { deleteDocument } = useAuthoredDocument('tasks', taskId);
     const takeover = useCall('takeOverTasks', { onError: showErrorToast });
+    const copyDeletion = useConfirmedCall('deleteDailyCopy', { textKey: 'tasks.deleteDay' });
     const isAuthor = createdBy === userId;
     const mayTakeOver = createdBy && !isAuthor && !schoolClass?.teacherIds.includes(createdBy);
     const authorName = institution.staffNames?.[createdBy];
@@ -33,6 +35,10 @@ export default function TaskMenuButton({ task, schoolClass }) {
         await deleteDocument();
         showToast(t('tasks.menu.deleted'));
         navigation.goBack();
+    }
+
+    async function deleteDailyCopy() {
+        if (await copyDeletion.run({ taskId })) navigation.goBack();
     }
 
     async function takeOverTasks() {
@@ -71,6 +77,14 @@ export default function TaskMenuButton({ task, schoolClass }) {
             tone: 'red',
             requiresConnection: true,
             onPress: deleteTask,
+        },
+        seriesId && {
+            label: t('tasks.deleteDay.confirm'),
+            description: t('tasks.deleteDay.hint'),
+            icon: Trash,
+            tone: 'red',
+            requiresConnection: true,
+            onPress: deleteDailyCopy,
         },
     ];
     const title = authorName && !isAuthor ? t('tasks.menu.setBy', { name: authorName }) : task.title;

@@ -165,3 +165,56 @@ test('deleting a series removes its copies and keeps approved work', async () =>
     expect(await listValues('status')).toEqual(['approved']);
     expect(await listRecords(classroom, 'tasks')).toEqual([]);
 });
+
+describe('deleteDailyCopy', () => {
+    const deleteCopy = (taskId) => school.call('deleteDailyCopy', classroom.teacherId, { taskId });
+    const deleteDay = (day) => deleteCopy(getCopyId(seriesId, day));
+
+    test('removes today’s copy for good, and later days continue', async () => {
+        await createSeries();
+
+        await deleteDay('2027-01-07');
+        await editTask(classroom, seriesId, { points: 1 });
+        await runScheduleRepeatedly(1);
+
+        expect(await listValues('day')).toEqual(['2027-01-08']);
+    });
+
+    test('of an earlier day does not bring back today’s deleted copy', async () => {
+        await createSeries();
+        await runScheduleRepeatedly(1);
+
+        await deleteDay('2027-01-08');
+        await deleteDay('2027-01-07');
+        await editTask(classroom, seriesId, { points: 1 });
+
+        expect(await listValues('day')).toEqual([]);
+    });
+
+    test('takes missed work out of the totals once, even if it is retried', async () => {
+        await createSeries({ untilDay: '2027-01-07' });
+        await runScheduleRepeatedly(1, 8 * DAY_MS);
+
+        await deleteDay('2027-01-07');
+        await deleteDay('2027-01-07');
+
+        expect((await school.store.get('progress', maryam)).totals.tasksAssigned).toBe(0);
+    });
+
+    test('keeps submitted and approved work', async () => {
+        await createSeries();
+        await approveTask(classroom, getCopyId(seriesId, '2027-01-07'), [maryam]);
+        await submitTask(classroom, getCopyId(seriesId, '2027-01-07'), [bilal]);
+
+        await deleteDay('2027-01-07');
+
+        expect(await listValues('status', maryam)).toEqual(['approved']);
+        expect(await listValues('status', bilal)).toEqual(['submitted']);
+    });
+
+    test('refuses a task that is not a daily copy', async () => {
+        await createSeries();
+
+        await expect(deleteCopy(seriesId)).rejects.toMatchObject({ code: 'invalid-argument' });
+    });
+});

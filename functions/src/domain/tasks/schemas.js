@@ -32,4 +32,6 @@ export const returnAssignmentSchema = z.object({
     feedback: feedbackSchema.min(1, 'tasks.validation.feedbackRequired'),
 });
 export const revokeApprovalSchema = z.object({ assignmentIds: assignmentIdsSchema });
+export const deleteDailyCopySchema = z.object({ taskId: idSchema });
+
 export const takeOverTasksSchema = z.object({ classId: idSchema, authorId: idSchema });

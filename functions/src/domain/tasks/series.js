@@ -15,7 +15,7 @@ export function buildCopy({ id, series, day, timezone, createdAt }) {
     const scheduledDueAt = toTimestamp(day, series.repeat.dueTime, timezone);
     // A series created after its due time would otherwise begin with an overdue copy.
     const dueAt = scheduledDueAt > series.createdAt ? scheduledDueAt : getDayEnd(day, timezone) - MINUTE_MS;
-    const { repeat, nextCopyAt, ...sharedFields } = series;
+    const { repeat, nextCopyAt, skippedDay, ...sharedFields } = series;
     return {
         ...sharedFields,
         id,
