@@ -2,22 +2,20 @@
 import { runEach } from '../core/runEach.js';
 import { getEnrolmentId, mergeReleasedSteps } from '../domain/paths/enrolments.js';
 import { enrolmentsByStudent } from '../domain/paths/queries.js';
-import { isOpen } from '../domain/tasks/assignments.js';
 import { mergeStudent as mergeAssignments } from '../tasks/lifecycle.js';
 import { loadClock } from '../tasks/loadClock.js';
 import { saveAssignments } from '../tasks/saveAssignments.js';
-import { withdrawSteps } from './steps.js';
+import { loadStepAssignments, withdrawSteps } from './steps.js';
 import { syncEnrolment } from './syncEnrolment.js';
 
 async function combineEnrolments(transaction, { source, target, clock }) {
-    const { releasedSteps, duplicateSteps } = mergeReleasedSteps(target.releasedSteps, source.releasedSteps);
+    const steps = [...target.releasedSteps, ...source.releasedSteps];
+    const assignments = await loadStepAssignments(transaction, steps, target.studentId);
+    const { releasedSteps, duplicateSteps } = mergeReleasedSteps(steps, assignments);
+    // Each record had its own task for a step, so a duplicate left behind would pay twice.
+    const duplicateAssignments = await loadStepAssignments(transaction, duplicateSteps, target.studentId);
+    const withdrawals = await withdrawSteps(transaction, duplicateAssignments, clock.now);
     const { classId, status } = target.status === 'stopped' ? source : target;
-    const withdrawals = await withdrawSteps(transaction, {
-        steps: duplicateSteps,
-        studentId: target.studentId,
-        canWithdraw: isOpen,
-        now: clock.now,
-    });
     const enrolment = { ...target, classId, status, releasedSteps };
     saveAssignments(transaction, [
         ...withdrawals,

@@ -16,14 +16,16 @@ export async function releaseStep(transaction, { path, step, stepOrder, enrolmen
     };
 }
 
-/** Deletes the task of each of `steps` whose assignment passes `canWithdraw`. Resolves to the changes for saveAssignments. */
-export async function withdrawSteps(transaction, { steps, studentId, canWithdraw, now }) {
+export async function loadStepAssignments(transaction, steps, studentId) {
     const assignmentIds = steps.map((step) => getAssignmentId(step.taskId, studentId));
-    const assignments = await transaction.getMany('assignments', assignmentIds);
-    const withdrawnAssignments = assignments.filter((assignment) => assignment && canWithdraw(assignment));
-    for (const assignment of withdrawnAssignments) {
+    return (await transaction.getMany('assignments', assignmentIds)).filter(Boolean);
+}
+
+/** Deletes the task of each step assignment. Resolves to the changes for saveAssignments. */
+export async function withdrawSteps(transaction, assignments, now) {
+    for (const assignment of assignments) {
         transaction.delete('tasks', assignment.taskId);
         await createTaskNotifier(transaction, now).cancelStudentNotice(assignment);
     }
-    return withdrawnAssignments.map((before) => ({ before, after: null }));
+    return assignments.map((before) => ({ before, after: null }));
 }

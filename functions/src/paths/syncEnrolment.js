@@ -6,7 +6,7 @@ import { isOpen, isUnsubmitted } from '../domain/tasks/assignments.js';
 import { listAssignableStudentIds } from '../domain/tasks/tasks.js';
 import { loadClock } from '../tasks/loadClock.js';
 import { saveAssignments } from '../tasks/saveAssignments.js';
-import { releaseStep, withdrawSteps } from './steps.js';
+import { loadStepAssignments, releaseStep, withdrawSteps } from './steps.js';
 
 const listUnapproved = (steps) => steps.filter((step) => !step.isApproved);
 
@@ -20,14 +20,17 @@ function applyReviews(steps, reviewedAssignments) {
 /** A stopped enrolment loses its open steps. A revoked approval locks the later steps that are not handed in. */
 async function withdrawSurplusSteps(transaction, { enrolment, reviewedAssignments, isStopped, now }) {
     const steps = applyReviews(enrolment.releasedSteps, reviewedAssignments);
-    const isReviewed = (step) => reviewedAssignments.some(({ taskId }) => taskId === step.taskId);
     const surplusSteps = isStopped ? listUnapproved(steps) : listUnapproved(steps).slice(1);
-    const changes = await withdrawSteps(transaction, {
-        steps: surplusSteps.filter((step) => !isReviewed(step)),
-        studentId: enrolment.studentId,
-        canWithdraw: isStopped ? isOpen : isUnsubmitted,
-        now,
-    });
+    const storedAssignments = await loadStepAssignments(transaction, surplusSteps, enrolment.studentId);
+    const assignments = storedAssignments.map(
+        (stored) => reviewedAssignments.find(({ id }) => id === stored.id) ?? stored,
+    );
+    // Work that this review returns stays open, because its teacher has asked for it again.
+    const canWithdraw = (assignment) =>
+        isStopped && !reviewedAssignments.includes(assignment)
+            ? isOpen(assignment)
+            : isUnsubmitted(assignment);
+    const changes = await withdrawSteps(transaction, assignments.filter(canWithdraw), now);
     const isWithdrawn = (step) => changes.some(({ before }) => before.taskId === step.taskId);
     return { releasedSteps: steps.filter((step) => !isWithdrawn(step)), changes };
 }

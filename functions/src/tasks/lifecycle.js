@@ -4,16 +4,11 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { runEach } from '../core/runEach.js';
 import { listUnique, splitIntoChunks } from '../domain/arrays.js';
 import { buildProgressDelta } from '../domain/progress/counters.js';
-import { getAssignmentId } from '../domain/tasks/assignments.js';
+import { getAssignmentId, getMergePrecedence } from '../domain/tasks/assignments.js';
 import { assignmentsByClass, assignmentsByStudent, tasksByChosenStudent } from '../domain/tasks/queries.js';
 import { getTaskCounters, saveAssignments } from './saveAssignments.js';
 
 const MERGE_CHUNK_SIZE = 100;
-
-/** When both records of a merged student have one task, the later status in this list is kept. */
-const STATUSES_BY_PRECEDENCE = ['missed', 'assigned', 'started', 'returned', 'submitted', 'approved'];
-
-const getPrecedence = (assignment) => STATUSES_BY_PRECEDENCE.indexOf(assignment?.status);
 
 export async function listProgressDeltas(reader, studentId) {
     const assignments = await reader.query(assignmentsByStudent, { studentId });
@@ -49,7 +44,7 @@ function listMergeChanges(source, target, targetId) {
     const moved = { ...source, id: getAssignmentId(source.taskId, targetId), studentId: targetId };
     return [
         { before: source, after: null },
-        { before: target, after: getPrecedence(source) > getPrecedence(target) ? moved : target },
+        { before: target, after: getMergePrecedence(source) > getMergePrecedence(target) ? moved : target },
     ];
 }
 

@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { defineCallable } from '../core/defineFunction.js';
 import { createPreconditionError } from '../core/errors.js';
 import { requireClassAccess } from '../core/guards.js';
@@ -11,7 +12,7 @@ import {
     returnAssignmentSchema,
     revokeApprovalSchema,
 } from '../domain/tasks/schemas.js';
-import { getAssignmentContent } from '../domain/tasks/tasks.js';
+import { getAssignmentContent, reconcileAssignment } from '../domain/tasks/tasks.js';
 import { syncEnrolment } from '../paths/syncEnrolment.js';
 import { loadClock } from './loadClock.js';
 import { createTaskNotifier } from './notices.js';
@@ -29,10 +30,21 @@ async function loadAssignments(transaction, assignmentIds, membership) {
     return assignments;
 }
 
-/** Edits to a task skip work that is handed in, so an assignment receives them when it reopens. */
-async function refreshReopened(transaction, { before, after }) {
-    const task = isOpen(after) && (await transaction.get('tasks', after.taskId));
-    return { before, after: task ? { ...after, ...getAssignmentContent(task) } : after };
+/**
+ * Changes to a task or its class skip work that is handed in, so an assignment receives them when it reopens.
+ * Returned work always stays open, because its teacher has asked for it again.
+ */
+async function refreshReopened(transaction, { before, after }, now) {
+    if (!isOpen(after) || after.isPathStep) return { before, after };
+    const task = await transaction.get('tasks', after.taskId);
+    if (after.status === 'returned')
+        return { before, after: task ? { ...after, ...getAssignmentContent(task) } : after };
+
+    const schoolClass = await transaction.get('classes', after.classId);
+    const reconciled = reconcileAssignment(after, { task, schoolClass, now });
+    if (task && !reconciled)
+        transaction.update('tasks', task.id, { assignedCount: FieldValue.increment(-1) });
+    return { before, after: reconciled };
 }
 
 /** Resolves to the assignment changes of the steps that the reviews release or withdraw. */
@@ -60,9 +72,9 @@ function defineReviewCallable({ schema, applyReview, notifyStudent }) {
                 assignments
                     .map((before) => ({ before, after: applyReview(before, review) }))
                     .filter(({ before, after }) => before !== after)
-                    .map((change) => refreshReopened(transaction, change)),
+                    .map((change) => refreshReopened(transaction, change, now)),
             );
-            const reviewedAssignments = changes.map(({ after }) => after);
+            const reviewedAssignments = changes.map(({ before, after }) => after ?? before);
             const notifier = createTaskNotifier(transaction, now);
             await Promise.all(reviewedAssignments.map((assignment) => notifyStudent(notifier, assignment)));
             const stepChanges = await syncReviewedEnrolments(transaction, reviewedAssignments, clock);

@@ -1,7 +1,20 @@
 import { assignmentsByTaskInAnyClass } from '../domain/tasks/queries.js';
 import { planAssignments } from '../domain/tasks/tasks.js';
+import { listMergedStudentIds } from './listMergedStudentIds.js';
 import { createTaskNotifier } from './notices.js';
 import { saveAssignments } from './saveAssignments.js';
+
+async function keepMergedStudentsWork(transaction, changes) {
+    const endings = changes.filter(({ before, after }) => before && before.status !== after?.status);
+    const mergedIds = await listMergedStudentIds(
+        transaction,
+        endings.map(({ before }) => before.studentId),
+    );
+    return changes.map(({ before, after }) => ({
+        before,
+        after: mergedIds.includes(before?.studentId) ? before : after,
+    }));
+}
 
 async function announceAdditions(notifier, { task, schoolClass, changes }) {
     const addedIds = changes.filter(({ before }) => !before).map(({ after }) => after.studentId);
@@ -19,7 +32,8 @@ export async function syncAssignments(transaction, { taskId, task, clock, announ
         transaction.query(assignmentsByTaskInAnyClass, { taskId }),
         task && transaction.get('classes', task.classId),
     ]);
-    const changes = planAssignments({ task, schoolClass, assignments, ...clock });
+    const plannedChanges = planAssignments({ task, schoolClass, assignments, ...clock });
+    const changes = task ? await keepMergedStudentsWork(transaction, plannedChanges) : plannedChanges;
     saveAssignments(transaction, changes);
 
     const notifier = createTaskNotifier(transaction, clock.now);

@@ -6,9 +6,10 @@ import { OPEN_STATUSES } from '../domain/tasks/assignments.js';
 import { assignmentsByPupilAndStatuses, tasksClosingFrom } from '../domain/tasks/queries.js';
 import { GENERATED_ID_PREFIX, listAssignableStudentIds } from '../domain/tasks/tasks.js';
 import { syncStudentEnrolments } from '../paths/syncEnrolment.js';
+import { listMergedStudentIds } from './listMergedStudentIds.js';
 import { DERIVED_FIELDS, syncTask } from './syncTask.js';
 
-const IGNORED_FIELDS = [...DERIVED_FIELDS, 'createdBy'];
+const IGNORED_FIELDS = [...DERIVED_FIELDS, 'createdBy', 'skippedDay'];
 
 function omitIgnoredFields(task) {
     return (
@@ -22,12 +23,6 @@ export const onTaskWritten = defineWriteTrigger('tasks', async ({ id, before, af
     if (isDeepStrictEqual(omitIgnoredFields(before), omitIgnoredFields(after))) return;
     await syncTask(store, { taskId: id, previousTask: before ?? after, now });
 });
-
-/** A merged student's work is moved by mergeStudent, and must not be withdrawn before that runs. */
-async function omitMergedStudents(store, studentIds) {
-    const students = await store.getMany('students', studentIds);
-    return studentIds.filter((studentId, index) => !students[index]?.mergedIntoId);
-}
 
 async function listAffectedTaskIds(store, { classId, hasJoiners, leaverIds, now }) {
     const openTasks = hasJoiners
@@ -52,10 +47,9 @@ export const onClassRosterChanged = defineWriteTrigger(
         const previousIds = listAssignableStudentIds(before);
         const currentIds = listAssignableStudentIds(after);
         const hasJoiners = currentIds.some((studentId) => !previousIds.includes(studentId));
-        const leaverIds = await omitMergedStudents(
-            store,
-            previousIds.filter((studentId) => !currentIds.includes(studentId)),
-        );
+        const removedIds = previousIds.filter((studentId) => !currentIds.includes(studentId));
+        const mergedIds = await listMergedStudentIds(store, removedIds);
+        const leaverIds = removedIds.filter((studentId) => !mergedIds.includes(studentId));
 
         await runEach(leaverIds, (studentId) => syncStudentEnrolments(store, { studentId, now }));
         const taskIds = await listAffectedTaskIds(store, { classId: id, hasJoiners, leaverIds, now });

@@ -1,7 +1,9 @@
+import { mergeStudentRecords } from '../../../functions/src/domain/people/duplicates.js';
 import { dropZeroCounters } from '../../../functions/src/domain/progress/counters.js';
 import { isOpen } from '../../../functions/src/domain/tasks/assignments.js';
 import { DAY_MS } from '../../../functions/src/domain/time.js';
 import * as pathHooks from '../../../functions/src/paths/lifecycle.js';
+import { savePeople } from '../../../functions/src/people/savePeople.js';
 import { rebuildClassMonths, rebuildProgress } from '../../../functions/src/progress/rebuild.js';
 import * as taskHooks from '../../../functions/src/tasks/lifecycle.js';
 import { createRandom } from '../../support/random.js';
@@ -20,7 +22,7 @@ import {
     revokeApproval,
     submitTask,
 } from '../../support/tasks.js';
-import { createTaskClassroom, listRecords, setClasses } from './support.js';
+import { createTaskClassroom, listRecords, runRosterChange, setClasses } from './support.js';
 
 const RANDOM_ACTION_COUNT = 60;
 
@@ -139,6 +141,51 @@ describe('mergeStudent', () => {
         await editTask(classroom, task.id, { title: 'Edited' });
 
         expect((await getAssignment(classroom, task.id, maryam)).title).toBe('Edited');
+    });
+
+    test('keeps returned work when the target joins the source’s class before the records move', async () => {
+        const task = await createTask(classroom);
+        await submitTask(classroom, task.id, [bilal], { note: 'I found twelve' });
+        await returnTask(classroom, task.id, [bilal], 'Two are missing');
+        const [targetId] = await school.addStudents(null, [{ name: 'Bilal Usman' }]);
+        await runRosterChange(classroom, () =>
+            school.store.runTransaction(async (transaction) => {
+                const [source, target] = await transaction.getMany('students', [bilal, targetId]);
+                await savePeople(transaction, { students: mergeStudentRecords(source, target, school.now) });
+            }),
+        );
+
+        await taskHooks.mergeStudent(school.store, { sourceId: bilal, targetId });
+
+        expect(await getAssignment(classroom, task.id, targetId)).toMatchObject({
+            status: 'returned',
+            note: 'I found twelve',
+            feedback: 'Two are missing',
+        });
+        expect((await school.store.get('tasks', task.id)).assignedCount).toBe(3);
+    });
+
+    test('pays once for a path step that both records completed', async () => {
+        const path = await createPath(classroom);
+        await enrolInPath(classroom, path.id);
+        await approveCurrentSteps(classroom, path.id, [maryam, bilal]);
+
+        await mergeBilalIntoMaryam();
+
+        expect(await school.getPoints(maryam)).toBe(10);
+        await expectRebuiltTotalsToMatch();
+    });
+
+    test('keeps the source’s submitted path step as the current one', async () => {
+        const path = await createPath(classroom);
+        await enrolInPath(classroom, path.id);
+        const [{ taskId }] = (await getEnrolment(classroom, path.id, bilal)).releasedSteps;
+        await submitTask(classroom, taskId, [bilal]);
+
+        await mergeBilalIntoMaryam();
+        await approveTask(classroom, taskId, [maryam]);
+
+        expect((await getEnrolment(classroom, path.id, maryam)).currentStep).toBe(2);
     });
 
     test.each([

@@ -190,6 +190,28 @@ describe.each([
         expect(await listSteps()).toEqual(['Wudu: approved']);
         expect((await getMaryamEnrolment()).status).toBe('stopped');
     });
+
+    test('followed by a revoked approval does not reopen the step', async () => {
+        await approveCurrentStep();
+        await stopEnrolment();
+
+        await revokeApproval(classroom, firstTaskId, [maryam]);
+
+        expect(await listSteps()).toEqual([]);
+        expect(await school.store.get('progress', maryam)).toMatchObject({
+            points: 0,
+            totals: { tasksAssigned: 0, tasksApproved: 0 },
+        });
+    });
+
+    test('followed by a return keeps the returned step open', async () => {
+        await submitTask(classroom, firstTaskId, [maryam]);
+        await stopEnrolment();
+
+        await returnTask(classroom, firstTaskId, [maryam]);
+
+        expect(await listSteps()).toEqual(['Wudu: returned']);
+    });
 });
 
 test('a student enrolled again through a new class continues after their approved steps', async () => {

@@ -3,13 +3,14 @@ import { DAY_MS, HOUR_MS } from '../../../functions/src/domain/time.js';
 import {
     approveTask,
     createTask,
+    deleteTask,
     editTask,
     getAssignment,
     returnTask,
     revokeApproval,
     submitTask,
 } from '../../support/tasks.js';
-import { createTaskClassroom, listNotices, listRecords, START_TIME } from './support.js';
+import { createTaskClassroom, listNotices, listRecords, setClasses, START_TIME } from './support.js';
 
 let classroom, school, maryam, bilal, taskId;
 
@@ -116,6 +117,16 @@ describe('returnAssignment', () => {
         expect((await getAssignment(classroom, taskId, maryam)).firstSubmittedAt).toBe(START_TIME);
     });
 
+    test('of a deleted task lets the student submit again and earn the points', async () => {
+        await deleteTask(classroom, taskId);
+
+        await returnTask(classroom, taskId, [maryam]);
+        await submitTask(classroom, taskId, [maryam]);
+        await approveTask(classroom, taskId, [maryam]);
+
+        expect(await school.getPoints(maryam)).toBe(20);
+    });
+
     test('applies the edits made while the work was handed in', async () => {
         const dueAt = START_TIME + 7 * DAY_MS;
         await editTask(classroom, taskId, { dueAt });
@@ -148,6 +159,27 @@ describe('revokeApproval', () => {
         expect(await school.getPoints(maryam)).toBe(0);
         expect(await listRecords(classroom, 'pointsEvents')).toEqual([]);
         expect(await listNotices(classroom, 'approved')).toEqual([]);
+    });
+
+    test.each([
+        ['has left the class', () => setClasses(classroom, bilal, [])],
+        ['is no longer a target', () => editTask(classroom, taskId, { studentIds: [maryam] })],
+        ['had a task that is now deleted', () => deleteTask(classroom, taskId)],
+    ])('does not reopen work on paper for a student who %s', async (name, endAssignment) => {
+        await endAssignment();
+
+        await revokeApproval(classroom, taskId, [bilal]);
+
+        expect(await getAssignment(classroom, taskId, bilal)).toBeNull();
+        expect(await school.getPoints(bilal)).toBe(0);
+    });
+
+    test('that withdraws an assignment updates the task’s assignedCount', async () => {
+        await setClasses(classroom, bilal, []);
+
+        await revokeApproval(classroom, taskId, [bilal]);
+
+        expect((await school.store.get('tasks', taskId)).assignedCount).toBe(2);
     });
 
     test('followed by a new approval pays the points once', async () => {

@@ -1,5 +1,6 @@
 // An enrolment lists the steps that it has released by their ids, so editing or reordering the path changes
 // only `lockedSteps`. Its status is 'active', 'completed' or 'stopped'.
+import { getMergePrecedence } from '../tasks/assignments.js';
 import { addDays, getDayEnd, MINUTE_MS } from '../time.js';
 
 export function getEnrolmentId(pathId, studentId) {
@@ -46,13 +47,14 @@ export function buildStepTask({ id, path, step, stepOrder, enrolment, today, tim
     };
 }
 
-/** Joins two lists of released steps. Of two entries for one step, an approved one is preferred, then the first. */
-export function mergeReleasedSteps(firstSteps, secondSteps) {
-    const allSteps = [...firstSteps, ...secondSteps];
-    const orderedSteps = [
-        ...allSteps.filter((step) => step.isApproved),
-        ...allSteps.filter((step) => !step.isApproved),
-    ];
+/**
+ * Keeps one entry for each step id in `steps`: the one whose assignment is furthest along, or else the first.
+ * Approved steps come first in the result.
+ */
+export function mergeReleasedSteps(steps, assignments) {
+    const getPrecedence = (step) =>
+        getMergePrecedence(assignments.find(({ taskId }) => taskId === step.taskId));
+    const orderedSteps = [...steps].sort((first, second) => getPrecedence(second) - getPrecedence(first));
     const isKept = (step) => step === orderedSteps.find(({ id }) => id === step.id);
     return {
         releasedSteps: orderedSteps.filter(isKept),

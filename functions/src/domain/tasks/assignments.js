@@ -5,6 +5,8 @@ export const OPEN_STATUSES = [...UNSUBMITTED_STATUSES, 'returned'];
 /** Waiting for the student or for a review. The other statuses are 'approved' and 'missed'. */
 export const ACTIVE_STATUSES = [...OPEN_STATUSES, 'submitted'];
 
+const STATUSES_BY_PRECEDENCE = ['missed', 'assigned', 'started', 'returned', 'submitted', 'approved'];
+
 export function getAssignmentId(taskId, studentId) {
     return `${taskId}_${studentId}`;
 }
@@ -28,4 +30,9 @@ export function isOverdue(assignment, now) {
 export function canApplyStudentUpdate(assignment, update) {
     const isAllowed = update.status === 'started' ? assignment.status === 'assigned' : isOpen(assignment);
     return isAllowed && assignment.returnCount === update.returnCount;
+}
+
+/** When both records of a merged student have the same work, the higher value is kept. Null is lowest. */
+export function getMergePrecedence(assignment) {
+    return STATUSES_BY_PRECEDENCE.indexOf(assignment?.status);
 }

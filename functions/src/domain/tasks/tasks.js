@@ -19,9 +19,13 @@ export function listAssignableStudentIds(schoolClass) {
     return schoolClass?.studentIds ?? [];
 }
 
+function isTargeted(task, studentId) {
+    return task.studentIds?.includes(studentId) ?? true;
+}
+
 /** The rules cannot tie `studentIds` to the class, so any id that is not on the roster is ignored. */
 export function listTargetStudentIds(task, schoolClass) {
-    return listAssignableStudentIds(schoolClass).filter((id) => task.studentIds?.includes(id) ?? true);
+    return listAssignableStudentIds(schoolClass).filter((id) => isTargeted(task, id));
 }
 
 /** What an assignment copies from its task, since a student cannot read tasks. */
@@ -67,31 +71,33 @@ function canReceiveTask({ task, schoolClass, studentId, today, timezone }) {
     return joinedAt <= Math.max(task.createdAt, getClosesAt(task, timezone));
 }
 
+/** The assignment brought in line with its task and class, or null if it is withdrawn. `task` is null if it was deleted. */
+export function reconcileAssignment(assignment, { task, schoolClass, now }) {
+    if (!isOpen(assignment)) return assignment;
+    if (!task) return null;
+    const { studentId, dueAt } = assignment;
+    if (listAssignableStudentIds(schoolClass).includes(studentId))
+        return isTargeted(task, studentId) ? { ...assignment, ...getAssignmentContent(task) } : null;
+    // Work that was already late when its student left the class stays in the reports.
+    return dueAt !== null && dueAt < now ? { ...assignment, status: 'missed' } : null;
+}
+
 /**
  * The { before, after } pair of every assignment that the task has or should have. `before` is null for a
  * new assignment and `after` is null for a withdrawn one. `task` is null if it was deleted.
  */
 export function planAssignments({ task, schoolClass, assignments, today, timezone, now }) {
     const targetIds = task ? listTargetStudentIds(task, schoolClass) : [];
-    const rosterIds = listAssignableStudentIds(schoolClass);
-
-    function getNextVersion(assignment) {
-        if (!isOpen(assignment)) return assignment;
-        if (!task) return null;
-        if (targetIds.includes(assignment.studentId)) return { ...assignment, ...getAssignmentContent(task) };
-        // Work that was already late when its student left the class stays in the reports.
-        const hasLeftClass = !rosterIds.includes(assignment.studentId);
-        const isPastDue = assignment.dueAt !== null && assignment.dueAt < now;
-        return hasLeftClass && isPastDue ? { ...assignment, status: 'missed' } : null;
-    }
-
     const assignedIds = new Set(assignments.map((assignment) => assignment.studentId));
     const newAssignments = targetIds
         .filter((studentId) => !assignedIds.has(studentId))
         .filter((studentId) => canReceiveTask({ task, schoolClass, studentId, today, timezone }))
         .map((studentId) => buildAssignment({ task, studentId, today, now }));
     return [
-        ...assignments.map((before) => ({ before, after: getNextVersion(before) })),
+        ...assignments.map((before) => ({
+            before,
+            after: reconcileAssignment(before, { task, schoolClass, now }),
+        })),
         ...newAssignments.map((after) => ({ before: null, after })),
     ];
 }
