@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useViewer } from '../../context/ViewerContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { describeMethod } from '../../utils/attendance/describeAttendance';
@@ -35,6 +36,7 @@ function RegisterRow({
     const { t } = useTranslation();
     const { timezone } = useViewer();
     const { tones } = useTheme();
+    const hasLargeText = useHasLargeText();
     const { tone } = STATUS_STYLES[status];
     const isMarked = status !== 'unmarked';
     const settledDetail = isMarked
@@ -57,16 +59,25 @@ function RegisterRow({
                 onLongPress={openOptions}
                 style={styles.content}
             >
-                <Avatar name={name} tone={tone} />
+                {!hasLargeText && <Avatar name={name} tone={tone} />}
                 <Column gap="none" isFlexible>
                     <AppText variant="label" numberOfLines={1}>
                         {name}
                     </AppText>
-                    <AppText variant="caption" tone={isPending ? 'amber' : undefined} numberOfLines={1}>
-                        {detail}
-                    </AppText>
+                    <Row gap="sm">
+                        {hasLargeText && <StatusPill status={status} />}
+                        <AppText
+                            variant="caption"
+                            tone={isPending ? 'amber' : undefined}
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.4}
+                            style={styles.detail}
+                        >
+                            {hasLargeText && !isMarked ? null : detail}
+                        </AppText>
+                    </Row>
                 </Column>
-                {isMarked && <StatusPill status={status} />}
+                {isMarked && !hasLargeText && <StatusPill status={status} />}
             </Touchable>
             <IconButton
                 icon={EllipsisVertical}
@@ -91,4 +102,5 @@ const styles = StyleSheet.create({
         paddingStart: SPACING.md,
         paddingVertical: SPACING.sm,
     },
+    detail: { flex: 1 },
 });

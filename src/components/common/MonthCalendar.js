@@ -54,6 +54,7 @@ export default function MonthCalendar({
                         variant="pill"
                         tone="secondary"
                         isCentered
+                        maxFontSizeMultiplier={1.4}
                         style={styles.cell}
                     >
                         {formatWeekday(weekday, 'weekdayNarrow')}

@@ -19,7 +19,7 @@ export default function StatStrip({ stats }) {
                     aria-label={`${label}: ${value}`}
                     style={hasLargeText ? styles.largeStat : [styles.stat, index > 0 && styles.divided]}
                 >
-                    <AppText variant="stat" tone={tone} isCentered>
+                    <AppText variant="stat" tone={tone} isCentered maxFontSizeMultiplier={1.4}>
                         {value}
                     </AppText>
                     <AppText variant="caption" isCentered maxFontSizeMultiplier={1.4}>

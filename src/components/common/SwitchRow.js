@@ -1,4 +1,5 @@
 import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { BRAND, SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { POINTER_ONLY_PROPS, SWITCH_KEY_PROPS } from './keyboardProps';
@@ -11,9 +12,14 @@ const PLATFORM_PROPS = Platform.select({ web: { activeThumbColor: BRAND.white, s
 /** A ListRow with the platform's switch. A tap on the text toggles it too. */
 export default function SwitchRow({ title, subtitle, leading, value, onChange }) {
     const { tones } = useTheme();
+    const hasLargeText = useHasLargeText();
     return (
-        <Row gap="xs" style={styles.row}>
-            <Pressable onPress={() => onChange(!value)} style={styles.label} {...POINTER_ONLY_PROPS}>
+        <Row gap="xs" isWrapping={hasLargeText} style={[styles.row, hasLargeText && styles.largeRow]}>
+            <Pressable
+                onPress={() => onChange(!value)}
+                style={hasLargeText ? styles.largeLabel : styles.label}
+                {...POINTER_ONLY_PROPS}
+            >
                 <ListRow title={title} subtitle={subtitle} leading={leading} />
             </Pressable>
             <Switch
@@ -31,5 +37,7 @@ export default function SwitchRow({ title, subtitle, leading, value, onChange })
 
 const styles = StyleSheet.create({
     row: { paddingEnd: SPACING.lg },
+    largeRow: { justifyContent: 'flex-end', paddingBottom: SPACING.md },
     label: { flex: 1 },
+    largeLabel: { width: '100%' },
 });

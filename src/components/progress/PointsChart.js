@@ -8,6 +8,7 @@ import Column from '../common/Column';
 import Row from '../common/Row';
 
 const CHART_HEIGHT = 88;
+const AXIS_MAX_FONT_SCALE = 1.4;
 const MIN_BAR_HEIGHT = 3;
 
 /** One bar for each { day, points }. The last is today's. */
@@ -35,11 +36,17 @@ export default function PointsChart({ dailyPoints, totalPoints }) {
                 ))}
             </View>
             <Row gap="sm" isWrapping style={styles.axis}>
-                <AppText variant="caption">{formatDay(dailyPoints[0].day, 'short')}</AppText>
+                <AppText variant="caption" maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}>
+                    {formatDay(dailyPoints[0].day, 'short')}
+                </AppText>
                 {maxPoints > 0 && (
-                    <AppText variant="caption">{t('progress.chart.bestDay', { points: maxPoints })}</AppText>
+                    <AppText variant="caption" maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}>
+                        {t('progress.chart.bestDay', { points: maxPoints })}
+                    </AppText>
                 )}
-                <AppText variant="caption">{t('common.today')}</AppText>
+                <AppText variant="caption" maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}>
+                    {t('common.today')}
+                </AppText>
             </Row>
         </Column>
     );
