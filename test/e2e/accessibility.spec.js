@@ -41,6 +41,8 @@ async function checkSheet(device, buttonLabel) {
 
 let fullSchool;
 
+test.describe.configure({ mode: 'parallel' });
+
 test.beforeAll(async () => {
     fullSchool = await createFullSchool();
 });
@@ -71,13 +73,16 @@ for (const { language, ...displayOptions } of PASSES) {
                 const device = await openDevice({ ...deviceOptions, userId: fullSchool.userIdsByView[view] });
                 await device.page.getByRole('tablist').waitFor();
                 await waitUntilLoaded(device);
+                const screenTexts = new Set();
                 for (const { route, path, sheetLabelKey } of rows) {
                     const url = fillPath(path, fullSchool.ids);
                     await openPath(device, url);
                     await expectNoViolations(device, route);
                     await expect(device.page).toHaveURL(url);
+                    screenTexts.add(await device.page.getByRole('main').innerText());
                     if (sheetLabelKey) await checkSheet(device, readLabelPrefix(language, sheetLabelKey));
                 }
+                expect(screenTexts.size, 'each path opens a different screen').toBe(rows.length);
             });
         }
     });
