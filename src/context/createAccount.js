@@ -9,7 +9,7 @@ import { useAuthStore } from './authStore';
 import { useDeviceStore } from './deviceStore';
 
 /** Everything that the app keeps for one login. */
-export function createAccount({ backend, createId }, userId) {
+export function createAccount({ backend, createId, files }, userId) {
     const queryCache = createQueryCache(deviceStorage, userId);
     const deviceRecords = createDeviceRecords(deviceStorage, userId);
     const listeners = createListeners({ backend, queryCache });
@@ -20,6 +20,8 @@ export function createAccount({ backend, createId }, userId) {
         sendItem: (item) => SENDERS[item.type]({ ...item, backend, userId }),
         isOnline: () => useDeviceStore.getState().isOnline,
     });
+
+    const deleteExportFiles = () => files.deleteExportFiles().catch(console.warn);
 
     function applyDeviceState({ isOnline, isForeground }) {
         onlineManager.setOnline(isOnline);
@@ -50,7 +52,9 @@ export function createAccount({ backend, createId }, userId) {
                 unsubscribeFromDevice();
                 stopSaving();
                 listeners.closeWhere(() => true);
-                if (useAuthStore.getState().user?.userId !== userId) deviceRecords.clear();
+                if (useAuthStore.getState().user?.userId === userId) return;
+                deviceRecords.clear();
+                deleteExportFiles();
             };
         },
 
@@ -61,6 +65,7 @@ export function createAccount({ backend, createId }, userId) {
                 queryCache.clearInstitution(institutionId),
                 deviceRecords.clearInstitution(institutionId),
                 outbox.discardItems(belongsToInstitution),
+                deleteExportFiles(),
             ]);
         },
     };

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { assertFileSize } from '../utils/imports/importErrors';
@@ -18,9 +18,23 @@ export async function pickFile() {
     }
 }
 
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
+/** A path for a file to share. The receiving app may read it after the share sheet closes, so it is kept. */
+export function prepareExportFile(fileName) {
+    const directory = getExportDirectory();
+    directory.create({ idempotent: true });
+    return new File(directory, fileName);
+}
+
+export async function deleteExportFiles() {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
+}
+
 /** `content` is a string or a Uint8Array. */
 export async function shareFile({ fileName, mimeType, content }) {
-    const file = new File(Paths.cache, fileName);
+    const file = prepareExportFile(fileName);
     file.create({ overwrite: true });
     await file.write(content);
     await shareAsync(file.uri, { mimeType });

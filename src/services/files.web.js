@@ -22,6 +22,9 @@ export async function shareFile({ fileName, mimeType, content }) {
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_TIMEOUT_MS);
 }
 
+/** A download leaves no copy in the app's storage. */
+export async function deleteExportFiles() {}
+
 export async function shareText(text) {
     if (!window.navigator.share) {
         await copyText(text);

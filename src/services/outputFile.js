@@ -1,9 +1,9 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { prepareExportFile } from './files';
 
 /** A file that is written in chunks and then shared, for content too large to hold in memory. */
 export function createOutputFile({ fileName, mimeType }) {
-    const file = new File(Paths.cache, fileName);
+    const file = prepareExportFile(fileName);
     file.create({ overwrite: true });
     const handle = file.open();
     return {

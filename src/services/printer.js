@@ -1,6 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { prepareExportFile } from './files';
 
 // In points. expo-print applies `margins` on iOS, and the stylesheet's @page margin on Android.
 const MARGIN = 34;
@@ -23,7 +24,7 @@ export async function printHtml(html) {
 /** Phones only: a browser saves a PDF from its print dialog. */
 export async function sharePdf({ html, fileName }) {
     const { uri } = await printToFileAsync({ html, ...A4_PAGE });
-    const namedFile = new File(Paths.cache, fileName);
+    const namedFile = prepareExportFile(fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@rehal/functions/domain/time';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
+import { useAuthStore } from '../../src/context/authStore';
 import { pressButton } from './support/interactions';
 import { BASE_RECORDS } from './support/records';
-import { advanceTime, renderApp } from './support/renderApp';
+import { advanceTime, flushUpdates, renderApp } from './support/renderApp';
 
 const NETWORK_ERROR = { code: 'functions/unavailable' };
 
@@ -61,4 +62,26 @@ test('Cancel stops reading and shares nothing', async () => {
     await advanceTime(MINUTE_MS);
     expect(reader.readExportPage).toHaveBeenCalledTimes(2);
     expect(file.share).not.toHaveBeenCalled();
+});
+
+describe('the app’s copies of exported files', () => {
+    test('are deleted on sign-out', async () => {
+        const { files } = await renderApp({ userId: 'admin', path: 'reports/export' });
+        act(() => {
+            useAuthStore.setState({ user: null });
+            screen.unmount();
+        });
+        expect(files.deleteExportFiles).toHaveBeenCalledTimes(1);
+    });
+
+    test('are deleted on removal', async () => {
+        const { backend, files } = await renderApp({ userId: 'admin', path: 'reports/export' });
+        const memberships = BASE_RECORDS.memberships.map((membership) => ({
+            ...membership,
+            status: 'removed',
+        }));
+        act(() => backend.setRecords('memberships', memberships));
+        await flushUpdates();
+        expect(files.deleteExportFiles).toHaveBeenCalled();
+    });
 });

@@ -23,7 +23,11 @@ export function createDeviceServices() {
         clipboard: { copyText: createAsyncMock() },
         createId: () => createSortableId('test'),
         display: { keepScreenAwake: createSubscriptionMock(), keepScreenBright: createSubscriptionMock() },
-        files: { shareFile: createAsyncMock(), shareText: createAsyncMock('shared') },
+        files: {
+            deleteExportFiles: createAsyncMock(),
+            shareFile: createAsyncMock(),
+            shareText: createAsyncMock('shared'),
+        },
         haptics: { playHaptic: jest.fn() },
         links: {
             watchUrls: createSubscriptionMock(),
