@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@rehal/functions/domain/time';
-import { cleanup } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pressButton, typeText } from './support/interactions';
 import { NOW } from './support/records';
 import { renderApp } from './support/renderApp';
@@ -11,7 +11,7 @@ async function saveStudentOnce(name, saveStudent = failCall) {
     const { backend } = await renderApp({ userId: 'admin', path: 'edit-student', calls: { saveStudent } });
     await typeText('Full name', name);
     await pressButton('Save student');
-    cleanup();
+    screen.unmount();
     return backend.call.mock.lastCall[1].requestId;
 }
 
