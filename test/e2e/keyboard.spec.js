@@ -47,6 +47,17 @@ test('arrow keys move between radios, and Space or Enter selects one', async ({ 
     await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
+test('a radio keeps the focus when it replaces the list below it', async ({ openDevice }) => {
+    const { teacherId, students } = await createClassroom();
+    const path = `/review/pupils/${students[0].studentId}/starting-record`;
+    const { page } = await openDevice({ userId: teacherId, path });
+    await expect(page.getByRole('checkbox', { name: '30' })).toBeVisible();
+
+    await page.getByRole('radio', { name: 'Surahs' }).press('Space');
+
+    await expect(page.getByRole('radio', { name: 'Surahs', checked: true })).toBeFocused();
+});
+
 test('Space and Enter each toggle a checkbox once', async ({ openDevice }) => {
     const { school, classId } = await createClassroom();
     const { page } = await openDevice({ userId: school.adminId, path: `/classes/${classId}/move` });

@@ -18,7 +18,7 @@ export default function MonthSwitcher({ month, onMonthChange, maxMonth }) {
                 onPress={() => onMonthChange(addMonths(month, -1))}
             />
             <Column isFlexible>
-                <AppText variant="label" isCentered>
+                <AppText variant="label" isCentered maxFontSizeMultiplier={1.4}>
                     {formatMonth(month)}
                 </AppText>
             </Column>

@@ -45,7 +45,13 @@ const createStyles = ({ colors, tones, isDark }) =>
             borderRadius: RADIUS.control,
             backgroundColor: colors.line,
         },
-        segment: { flexGrow: 1, maxWidth: '100%', minHeight: LAYOUT.touchTarget, padding: SPACING.xs },
+        segment: {
+            flexGrow: 1,
+            maxWidth: '100%',
+            minHeight: LAYOUT.touchTarget,
+            padding: SPACING.xs,
+            borderRadius: RADIUS.control,
+        },
         equalWidth: { flexBasis: 0 },
         thumb: {
             flexGrow: 1,

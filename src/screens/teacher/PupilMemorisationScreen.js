@@ -3,6 +3,7 @@ import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
 import Ear from 'lucide-react-native/icons/ear';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/common/Button';
 import CardList from '../../components/common/CardList';
 import IconTile from '../../components/common/IconTile';
@@ -17,6 +18,7 @@ import QuranTotalCard from '../../components/memorisation/QuranTotalCard';
 import SurahRow from '../../components/memorisation/SurahRow';
 import { useMemorisationSummary } from '../../hooks/useMemorisation';
 import { usePupilName } from '../../hooks/usePupilNames';
+import { SPACING } from '../../theme/theme';
 import { countSurahStatuses } from '../../utils/memorisation/verseCounts';
 
 const listStartedSurahs = (summary) =>
@@ -30,15 +32,6 @@ export default function PupilMemorisationScreen({ route, navigation }) {
 
     const renderHeader = (summary) => (
         <>
-            <SegmentedControl
-                label={t('memorisation.list.mode')}
-                options={[
-                    { value: 'diary', label: t('memorisation.diary.title') },
-                    { value: 'surahs', label: t('memorisation.list.surahs') },
-                ]}
-                value={mode}
-                onChange={setMode}
-            />
             <QuranTotalCard summary={summary} />
             <RowGroup>
                 <ListRow
@@ -66,19 +59,36 @@ export default function PupilMemorisationScreen({ route, navigation }) {
                 />
             }
         >
-            {(summary) =>
-                mode === 'diary' ? (
-                    <Diary studentId={studentId} header={renderHeader(summary)} />
-                ) : (
-                    <CardList
-                        items={listStartedSurahs(summary)}
-                        getKey={({ number }) => String(number)}
-                        renderRow={(surah) => <SurahRow summary={summary} surah={surah} />}
-                        header={renderHeader(summary)}
-                        empty={<Notice tone="grey" message={t('memorisation.list.noneStarted')} />}
-                    />
-                )
-            }
+            {(summary) => (
+                <>
+                    <View style={styles.modeSwitch}>
+                        <SegmentedControl
+                            label={t('memorisation.list.mode')}
+                            options={[
+                                { value: 'diary', label: t('memorisation.diary.title') },
+                                { value: 'surahs', label: t('memorisation.list.surahs') },
+                            ]}
+                            value={mode}
+                            onChange={setMode}
+                        />
+                    </View>
+                    {mode === 'diary' ? (
+                        <Diary studentId={studentId} header={renderHeader(summary)} />
+                    ) : (
+                        <CardList
+                            items={listStartedSurahs(summary)}
+                            getKey={({ number }) => String(number)}
+                            renderRow={(surah) => <SurahRow summary={summary} surah={surah} />}
+                            header={renderHeader(summary)}
+                            empty={<Notice tone="grey" message={t('memorisation.list.noneStarted')} />}
+                        />
+                    )}
+                </>
+            )}
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    modeSwitch: { paddingHorizontal: SPACING.gutter },
+});

@@ -3,6 +3,7 @@ import { JUZ_NUMBERS, SURAHS } from '@rehal/functions/domain/memorisation/quran'
 import { mapStartingVerses } from '@rehal/functions/domain/memorisation/startingRecord';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/common/Button';
 import CardList from '../../components/common/CardList';
 import ChipField from '../../components/common/ChipField';
@@ -18,6 +19,7 @@ import { useCall } from '../../hooks/useCall';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMemorisationSummary } from '../../hooks/useMemorisation';
 import { usePupilName } from '../../hooks/usePupilNames';
+import { SPACING } from '../../theme/theme';
 import { searchSurahs } from '../../utils/memorisation/searchSurahs';
 
 const MODES = ['juz', 'surahs'];
@@ -101,24 +103,14 @@ export default function StartingRecordScreen({ route, navigation }) {
         navigation.goBack();
     }
 
-    const header = (
-        <>
-            <Notice message={t('memorisation.starting.explanation')} />
-            <SegmentedControl
-                label={t('memorisation.list.mode')}
-                options={MODES.map((value) => ({ value, label: t(`memorisation.list.${value}`) }))}
-                value={mode}
-                onChange={setMode}
-            />
-        </>
-    );
+    const header = <Notice message={t('memorisation.starting.explanation')} />;
 
     return (
         <Screen
             title={t('memorisation.starting.title')}
             subtitle={name}
             result={result}
-            isScrollable={mode === 'juz'}
+            isScrollable={false}
             footer={
                 record && (
                     <SubmitFooter
@@ -132,23 +124,43 @@ export default function StartingRecordScreen({ route, navigation }) {
                 )
             }
         >
-            {() =>
-                mode === 'juz' ? (
-                    <>
-                        {header}
-                        <JuzChoices
-                            juzNumbers={record.juzNumbers}
-                            onChange={(juzNumbers) => setEditedRecord({ ...record, juzNumbers })}
+            {() => (
+                <>
+                    <View style={styles.modeSwitch}>
+                        <SegmentedControl
+                            label={t('memorisation.list.mode')}
+                            options={MODES.map((value) => ({
+                                value,
+                                label: t(`memorisation.list.${value}`),
+                            }))}
+                            value={mode}
+                            onChange={setMode}
                         />
-                    </>
-                ) : (
-                    <SurahChoices
-                        record={record}
-                        header={header}
-                        onChange={(surahs) => setEditedRecord({ ...record, surahs })}
-                    />
-                )
-            }
+                    </View>
+                    {mode === 'juz' ? (
+                        <CardList
+                            items={[]}
+                            header={header}
+                            empty={
+                                <JuzChoices
+                                    juzNumbers={record.juzNumbers}
+                                    onChange={(juzNumbers) => setEditedRecord({ ...record, juzNumbers })}
+                                />
+                            }
+                        />
+                    ) : (
+                        <SurahChoices
+                            record={record}
+                            header={header}
+                            onChange={(surahs) => setEditedRecord({ ...record, surahs })}
+                        />
+                    )}
+                </>
+            )}
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    modeSwitch: { paddingHorizontal: SPACING.gutter },
+});
