@@ -5,7 +5,13 @@ import { createMessage, createQuestion } from '../imports/messages.js';
 import { listDateWords, listWeekdays } from './calendarNames.js';
 import { completeDates, inferFirstMonth } from './completeDates.js';
 import { countConsecutiveDates } from './detectDateColumns.js';
-import { isDateHeading, isHijriHeading, isHijriTitle, isTimeHeading } from './headings.js';
+import {
+    isCongregationLabel,
+    isDateHeading,
+    isHijriHeading,
+    isHijriTitle,
+    isTimeHeading,
+} from './headings.js';
 import { DATE_ORDERS, parseDateCells, parseMonth, parseTitle, swapStoredDates } from './parseDate.js';
 import { isTime } from './parseTime.js';
 
@@ -66,6 +72,8 @@ function parseTitles(titles, visibleMonth) {
 }
 
 const listFirstTitles = (rows) => rows.find((row) => row.hasTimes).titles;
+const listFooters = (rows) =>
+    rows.slice(rows.findLastIndex(isDayRow) + 1).map((row) => row.cells.join(' ').trim());
 
 /** Titles count only where the day numbers start again. Text in the middle of a month is a note. */
 function addTitleDates(partsList, rows, visibleMonth) {
@@ -141,12 +149,15 @@ function listGapQuestions(datedRows) {
 }
 
 /** A month in an address or a note can pass for the title's, so a named month without any row is doubtful. */
-function listTitleQuestions(datedRows, visibleMonth) {
+function listTitleQuestions(datedRows, tableRows, visibleMonth) {
     const days = datedRows.map(({ day }) => day).filter((day) => day && isRealDay(day));
     const hasRows = (month) => days.some((day) => Number(day.slice(5, 7)) === month);
-    const conflict = parseTitles(listFirstTitles(datedRows), visibleMonth).find(
-        ({ months }) => months.length > 0 && !months.some(hasRows),
-    );
+    const listMonthTexts = (texts) =>
+        parseTitles(texts, visibleMonth).filter(({ months }) => months.length > 0);
+    const monthTitles = listMonthTexts(listFirstTitles(datedRows));
+    // Where no title names a month, a footer may.
+    const monthTexts = monthTitles.length > 0 ? monthTitles : listMonthTexts(listFooters(tableRows));
+    const conflict = monthTexts.find(({ months }) => !months.some(hasRows));
     if (!conflict || days.length === 0) return [];
     const message = createMessage('timetable.questions.otherMonth', { text: conflict.title, day: days[0] });
     return [createQuestion('areTitlesIgnored', message, [ACCEPT_DATES_OPTION])];
@@ -157,7 +168,8 @@ function listUndatedDayRows(rows) {
     const [firstIndex, lastIndex] = [rows.findIndex(isDayRow), rows.findLastIndex(isDayRow)];
     return rows
         .slice(firstIndex, lastIndex + 1)
-        .filter((row) => isDayRow(row) || countFilledCells(row) >= PRAYERS.length);
+        .filter((row) => isDayRow(row) || countFilledCells(row) >= PRAYERS.length)
+        .filter((row) => !isCongregationLabel(row.cells.find(Boolean)));
 }
 
 function assignConsecutiveDays({ columns, rows }, visibleMonth, choices) {
@@ -175,7 +187,10 @@ function assignConsecutiveDays({ columns, rows }, visibleMonth, choices) {
         start: { firstDay: needsFirstDay ? null : firstDay },
         questions: needsFirstDay
             ? [createQuestion('firstDay', createMessage('timetable.questions.firstDay'))]
-            : [...listTitleQuestions(datedRows, visibleMonth), ...listWeekdayQuestions(datedRows, columns)],
+            : [
+                  ...listTitleQuestions(datedRows, rows, visibleMonth),
+                  ...listWeekdayQuestions(datedRows, columns),
+              ],
     };
 }
 
@@ -208,7 +223,7 @@ export function assignDays(table, mapping, visibleMonth, choices) {
     if (rowParts.find(Boolean)?.year) return { rows: datedRows, start: {}, questions };
 
     const hasMonths = rowParts.some((parts) => parts?.month);
-    const titleQuestions = hasMonths ? [] : listTitleQuestions(datedRows, visibleMonth);
+    const titleQuestions = hasMonths ? [] : listTitleQuestions(datedRows, rows, visibleMonth);
     const hijriQuestions = countsHijriDays(rowParts, table) ? [createHijriQuestion(mapping.date)] : [];
     return {
         // A perpetual timetable lists 29 February for the years that have one.

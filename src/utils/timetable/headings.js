@@ -78,6 +78,12 @@ export const isHijriHeading = (heading) =>
     hasAnyTag(heading, ['hijri', 'ramadan', 'islamic']) || FAST_NUMBER_PATTERN.test(heading);
 export const isMonthHeading = (heading) => getMonthNumber(listDateWords(heading)[0]) !== null;
 
+/** Whether a row's first cell says only "Jama'ah" or "Iqamah times". A lone "J" may be the weekday jeudi. */
+export function isCongregationLabel(cell) {
+    const words = listHeadingWords(cell).filter((word) => !word.startsWith('time'));
+    return words.length === 1 && words[0].length > 1 && getWordTag(words[0]) === 'congregation';
+}
+
 /** Identifies a column across repeated headers, which may respell a prayer or name each month above its days. */
 export function getHeadingKey(heading) {
     if (!isTimeHeading(heading) && isHijriHeading(heading)) return 'hijri';

@@ -183,3 +183,19 @@ describe('times', () => {
         expect(reading.warnings).toEqual([]);
     });
 });
+
+test.each(['Jamaat', 'Jama’ah times', 'Iqamah'])(
+    'without dates, a row labelled "%s" is not a day',
+    (label) => {
+        const lines = [
+            HEADER.replace('Date', ''),
+            `,${TIMES}`,
+            `${label},5:30,1:00,3:30,5:45,7:30`,
+            `,${TIMES}`,
+        ];
+        expect(formatDays(readLines(lines))).toEqual([
+            '2027-02-01 05:09 12:18 15:02 17:40 19:06',
+            '2027-02-02 05:09 12:18 15:02 17:40 19:06',
+        ]);
+    },
+);

@@ -39,6 +39,7 @@ describe('questions', () => {
             ['Times for April', '14 March Road', HEADER, `1,${TIMES}`],
             'areTitlesIgnored',
         ],
+        ['another month named only in a footer', [HEADER, `1,${TIMES}`, 'April 2027'], 'areTitlesIgnored'],
         ['a congregation time before the start', [`${HEADER},Fajr Jamaat`, `1,${TIMES},4:41`], 'fajr'],
         ['an earlier time under a merged heading', [`${HEADER},`, `1,${TIMES},6:51`], 'isha'],
         [
@@ -54,6 +55,11 @@ describe('questions', () => {
         ],
     ])('asks about %s', (name, lines, choiceName) => {
         expect(listQuestionNames(readLines(lines))).toEqual([choiceName]);
+    });
+
+    test('a month in a footer is a note when the title names one', () => {
+        const lines = ['February 2027', HEADER, `1,${TIMES}`, 'Clocks go forward on 28 March'];
+        expect(readLines(lines).questions).toEqual([]);
     });
 
     test('the earlier Asr is proposed', () => {
