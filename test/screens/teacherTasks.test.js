@@ -185,6 +185,13 @@ describe('a task draft', () => {
         expect(screen.getByDisplayValue('Read page 12')).toBeOnTheScreen();
     });
 
+    test('is not restored in an editor that was opened for a class', async () => {
+        screen.unmount();
+        await renderStaffApp(`edit-task?classId=${CLASS_ID}`);
+
+        expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+    });
+
     test.each(['Assign task', 'Discard'])('is gone after "%s"', async (label) => {
         await pressButton(label);
         await restartApp();

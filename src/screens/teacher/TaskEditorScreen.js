@@ -98,7 +98,7 @@ export default function TaskEditorScreen({ route, navigation }) {
     }
 
     const context = { classes, clock, storedTask: taskId ? task : null };
-    const draftName = taskId ? `taskEdit/${taskId}` : `newTask/${sourceId ?? 'blank'}`;
+    const draftName = taskId ? `taskEdit/${taskId}` : `newTask/${sourceId ?? classId ?? 'blank'}`;
     return (
         <TaskForm
             key={draftName}

@@ -57,13 +57,11 @@ export const PATH_RECORDS = {
             studentId: STUDENT_ID,
             status: 'active',
             currentStep: 2,
-            releasedSteps: steps
-                .slice(0, 2)
-                .map((step, index) => ({
-                    ...toStepOutline(step),
-                    taskId: `auto-${step.id}`,
-                    isApproved: index === 0,
-                })),
+            releasedSteps: steps.slice(0, 2).map((step, index) => ({
+                ...toStepOutline(step),
+                taskId: `auto-${step.id}`,
+                isApproved: index === 0,
+            })),
             lockedSteps: [toStepOutline(steps[2])],
         },
     ],
