@@ -13,6 +13,7 @@ const EXCLUSION_REASONS = {
     users: 'belongs to a login',
     devices: 'belongs to a login',
     notificationPrefs: 'belongs to a login',
+    quotas: 'belongs to a login',
     inviteGuesses: 'belongs to a login',
 };
 

@@ -1,5 +1,5 @@
-import { HttpsError } from 'firebase-functions/https';
 import { defineCallable } from '../core/defineFunction.js';
+import { createPreconditionError } from '../core/errors.js';
 import { requireMembership } from '../core/guards.js';
 import { deriveId } from '../core/ids.js';
 import { groupBy, indexById, splitIntoChunks } from '../domain/arrays.js';
@@ -32,12 +32,10 @@ async function resolveClasses(store, entries) {
     const storedClasses = await store.query(allClasses);
     const plannedClasses = planClasses(entries, storedClasses);
     const exceededLimit = findExceededLimit(plannedClasses, storedClasses);
-    if (exceededLimit)
-        throw new HttpsError(
-            'failed-precondition',
-            `students exceed a limit: ${exceededLimit.reason}`,
-            exceededLimit,
-        );
+    if (exceededLimit) {
+        const { reason, ...details } = exceededLimit;
+        throw createPreconditionError(`students exceed a limit: ${reason}`, reason, details);
+    }
 
     const storedClassesById = indexById(storedClasses);
     return new Map(
