@@ -1,10 +1,13 @@
-import { defineCallable } from '../core/defineFunction.js';
+import { defineUserCallable } from '../core/defineFunction.js';
+import { requireMembership } from '../core/guards.js';
 import { hashText } from '../core/ids.js';
+import { openStore } from '../core/store.js';
 import { findEffectiveEntry } from '../domain/attendance/history.js';
 import { scanCardSchema, scanQrSchema } from '../domain/attendance/schemas.js';
 import { acceptsScans, getScanStatus, listMarkableStudentIds } from '../domain/attendance/session.js';
 import { getAttendancePoints, isAttending } from '../domain/attendance/statuses.js';
 import { STAFF_ROLES } from '../domain/people/access.js';
+import { idSchema } from '../domain/schemas.js';
 import { loadRoster, requireManagedSession } from './loadSession.js';
 import { loadRow, writeRow } from './settle.js';
 
@@ -39,23 +42,27 @@ async function recordScan(transaction, { session, studentId, method, nonce = nul
 
 /** `locateCredential` names the token or card. `redeem` runs only for one of this institution, in an open session. */
 function defineScanCallable(schema, { locateCredential, redeem }) {
-    return defineCallable({ schema, roles: STAFF_ROLES }, ({ input, membership, store, now }) =>
-        store.runTransaction(async (transaction) => {
-            // The transaction caches the session for the next line.
-            const [credential] = await transaction.getAll([
-                locateCredential(input),
-                ['sessions', input.sessionId],
-            ]);
-            const session = await requireManagedSession(transaction, {
-                sessionId: input.sessionId,
-                membership,
-                now,
-            });
-            if (!acceptsScans(session, now)) return { result: 'session_closed' };
-            if (credential?.institutionId !== store.institutionId) return { result: 'foreign' };
-            const scan = { session, studentId: credential.studentId, userId: membership.userId, now };
-            return redeem(transaction, credential, scan);
-        }),
+    return defineUserCallable(
+        { schema: schema.extend({ institutionId: idSchema }) },
+        ({ input, user, now }) =>
+            openStore(input.institutionId).runTransaction(async (transaction) => {
+                // One round trip: the transaction caches the membership and the session for the two guards.
+                const [credential] = await transaction.getAll([
+                    locateCredential(input),
+                    ['memberships', user.userId],
+                    ['sessions', input.sessionId],
+                ]);
+                const membership = await requireMembership(transaction, user.userId, STAFF_ROLES);
+                const session = await requireManagedSession(transaction, {
+                    sessionId: input.sessionId,
+                    membership,
+                    now,
+                });
+                if (!acceptsScans(session, now)) return { result: 'session_closed' };
+                if (credential?.institutionId !== input.institutionId) return { result: 'foreign' };
+                const scan = { session, studentId: credential.studentId, userId: membership.userId, now };
+                return redeem(transaction, credential, scan);
+            }),
     );
 }
 
