@@ -37,3 +37,8 @@ for (const platform of PLATFORMS) {
     );
     console.log(`${platform}: ${sourcePaths.length} modules, none from dev/ or test/`);
 }
+
+assert.ok(
+    !readFileSync(path.join(OUTPUT_DIRECTORY, 'index.html'), 'utf8').includes('__common'),
+    'Two import() targets share a module, which Metro has moved into the first download. See src/signedIn.js.',
+);

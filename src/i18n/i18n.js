@@ -5,12 +5,10 @@ import { INITIAL_BUNDLES } from './initialBundles';
 import { DEFAULT_LANGUAGE, LANGUAGES } from './languages';
 
 const i18n = createInstance();
-const dateLocales = {};
 const requestedBundleNames = new Set(Object.keys(INITIAL_BUNDLES));
 
-function addBundle(language, { strings, dateLocale }) {
+function addBundle(language, { strings }) {
     i18n.addResourceBundle(language, 'translation', strings);
-    if (dateLocale) dateLocales[language] = dateLocale;
 }
 
 async function loadBundle(language, bundleName) {
@@ -56,11 +54,6 @@ export function isRightToLeft() {
 
 export function isArabic() {
     return i18n.language === 'ar';
-}
-
-/** The date-fns locale of the active language. */
-export function getDateLocale() {
-    return dateLocales[i18n.language];
 }
 
 export default i18n;

@@ -2,7 +2,7 @@ export const DEFAULT_LANGUAGE = 'en';
 
 /**
  * `name` is in the language itself, and `localeTag` is for native pickers.
- * Each bundle exports `strings`, and the signed-in one also exports `dateLocale`.
+ * Each bundle exports `strings`.
  */
 export const LANGUAGES = {
     en: {

@@ -2,7 +2,8 @@ import { addDays, countDaysBetween, getClockTime, getDay } from '@rehal/function
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { isolateText } from '../i18n/bidi';
-import i18n, { getDateLocale, getDirection } from '../i18n/i18n';
+import { DATE_LOCALES } from '../i18n/dateLocales';
+import i18n, { getDirection } from '../i18n/i18n';
 
 const DAY_PATTERNS = {
     long: 'EEEE d MMMM',
@@ -25,7 +26,7 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 /** Formats a 'YYYY-MM-DD' day. The device's time zone has no effect on the result. */
 export function formatDay(day, style = 'long') {
     const pattern = DAY_PATTERN_OVERRIDES[i18n.language]?.[style] ?? DAY_PATTERNS[style];
-    return format(parseISO(day), pattern, { locale: getDateLocale() });
+    return format(parseISO(day), pattern, { locale: DATE_LOCALES[i18n.language] });
 }
 
 export function formatMonth(month) {

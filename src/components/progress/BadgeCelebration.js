@@ -5,7 +5,6 @@ import { useViewer } from '../../context/ViewerContext';
 import { useDeviceRecord } from '../../hooks/useDeviceRecord';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useProgress } from '../../hooks/useProgress';
-import CelebrationBanner from './CelebrationBanner';
 
 export const CELEBRATION_DURATION_MS = 4000;
 
@@ -32,7 +31,10 @@ function CelebrationQueue({ badges, seenCodes, setSeenCodes }) {
         };
     }, [code]);
 
-    return badge ? <CelebrationBanner key={code} badge={badge} /> : null;
+    if (!badge) return null;
+    // An inline require, because nothing else needs Reanimated at start-up.
+    const CelebrationBanner = require('./CelebrationBanner').default;
+    return <CelebrationBanner key={code} badge={badge} />;
 }
 
 /** Celebrates each new badge over the tabs. It waits while another screen, such as My QR, covers them. */

@@ -33,5 +33,3 @@ export const strings = {
     timetable,
     today,
 };
-
-export { ar as dateLocale } from 'date-fns/locale/ar';

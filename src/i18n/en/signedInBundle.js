@@ -33,5 +33,3 @@ export const strings = {
     timetable,
     today,
 };
-
-export { enGB as dateLocale } from 'date-fns/locale/en-GB';
