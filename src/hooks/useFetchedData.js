@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useViewer } from '../context/ViewerContext';
 
@@ -26,14 +26,22 @@ export function useFetchedData(
 ) {
     const { backend } = useServices();
     const { institutionId } = useViewer();
-    const isFocused = useIsFocused();
+    const navigation = useNavigation();
+    const queryClient = useQueryClient();
+    const queryKey = [institutionId, 'fetched', ...key];
     const query = useQuery({
-        queryKey: [institutionId, 'fetched', ...key],
+        queryKey,
         queryFn: () => load(createReader(backend, institutionId)),
-        enabled: isEnabled && isFocused,
+        // useIsFocused would render both screens again on each navigation.
+        enabled: () => isEnabled && navigation.isFocused(),
         staleTime: staleTimeMs,
         meta: { retention },
     });
+    const refetchIfStale = useEffectEvent(() => {
+        const predicate = (cachedQuery) => cachedQuery.isStaleByTime(staleTimeMs);
+        queryClient.refetchQueries({ queryKey, exact: true, predicate }, { cancelRefetch: false });
+    });
+    useEffect(() => navigation.addListener('focus', () => refetchIfStale()), [navigation]);
     return {
         data: query.data,
         error: query.error,
