@@ -54,14 +54,15 @@ async function addMemorisation(classroom, studentId) {
     await claimVerses(classroom, { ...target, verses: listVerses(19, 22), status: 'learning' });
 }
 
-/** One class of four with records of every subject. Resolves to the school, a login for each view, and record ids. */
-export async function createFullSchool() {
-    const timezone = getMiddayTimeZone();
-    const today = getDay(Date.now(), timezone);
-    const classroom = await createClassroom({ timezone, clockTime: Date.now() - HISTORY_DAY_COUNT * DAY_MS });
-    const { school, classId, teacherId } = classroom;
-    const [{ studentId, userId }] = classroom.students;
-    const studentIds = [studentId, ...(await school.addStudents(classId, CLASSMATES))];
+/**
+ * Adds records of every subject to a class of at least four, whose first student has a login. Resolves to
+ * the school, a login for each view, and record ids.
+ */
+export async function addSubjectRecords(classroom) {
+    const { school, classId, teacherId, students } = classroom;
+    const [{ studentId, userId }] = students;
+    const studentIds = students.map((student) => student.studentId);
+    const today = getDay(Date.now(), school.timezone);
 
     const taskIds = await addTasks(classroom, studentIds);
     await addMemorisation(classroom, studentId);
@@ -78,4 +79,13 @@ export async function createFullSchool() {
         userIdsByView: { student: userId, teacher: teacherId, admin: school.adminId },
         ids: { classId, teacherId, studentId, announcementId: announcement.id, ...taskIds, ...sessionIds },
     };
+}
+
+/** One class of four. Resolves to the result of addSubjectRecords. */
+export async function createFullSchool() {
+    const clockTime = Date.now() - HISTORY_DAY_COUNT * DAY_MS;
+    const classroom = await createClassroom({ timezone: getMiddayTimeZone(), clockTime });
+    const classmateIds = await classroom.school.addStudents(classroom.classId, CLASSMATES);
+    const students = [...classroom.students, ...classmateIds.map((studentId) => ({ studentId }))];
+    return addSubjectRecords({ ...classroom, students });
 }

@@ -8,9 +8,8 @@ import { savePeople } from '../../../functions/src/people/savePeople.js';
 import { MEMBERS, MEMBERSHIPS_BY_ACTOR } from '../../support/actors.js';
 import { createSchool, getEmail } from '../../support/school.js';
 
-/** The school that test/support/actors.js describes, as a classroom for class-a. */
-export async function createActorSchool() {
-    const school = await createSchool({ adminId: 'admin' });
+/** Adds, or resets, the people that test/support/actors.js describes. Resolves to the classroom of class-a. */
+export async function addActors(school) {
     const { institutionId, now } = school;
     const toMembership = (userId) =>
         buildMembership({
@@ -42,4 +41,8 @@ export async function createActorSchool() {
         });
     });
     return { school, classId: 'class-a', teacherId: 'teacher' };
+}
+
+export async function createActorSchool() {
+    return addActors(await createSchool({ adminId: 'admin' }));
 }

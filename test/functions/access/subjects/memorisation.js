@@ -16,7 +16,7 @@ export default {
     deleteHearing: {
         allowed: CLASS_STAFF,
         async buildInput(classroom) {
-            const { hearingId } = await verifyVerses(classroom, { studentId, surah: 1 });
+            const { hearingId } = await verifyVerses(classroom, { studentId, surah: 112 });
             return { studentId, hearingId };
         },
     },
