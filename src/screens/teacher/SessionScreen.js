@@ -74,7 +74,6 @@ function RegisterList({ register, isLive, onMark, onScanned }) {
                 header={header}
                 empty={empty}
                 removeClippedSubviews={false}
-                windowSize={7}
             />
             {selectedRow && (
                 <MarkSheet
