@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
@@ -7,36 +8,47 @@ import Touchable from '../components/common/Touchable';
 import { RADIUS, SPACING } from '../theme/theme';
 import { useStyles, useTheme } from '../theme/useTheme';
 
+const TabButton = memo(function TabButton({ route, isSelected, isSideBar, onSelect }) {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const { tones } = useTheme();
+    const { name, icon: Icon, labelKey } = route;
+    const tone = isSelected ? 'blue' : 'grey';
+    return (
+        <Touchable
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(name)}
+            style={isSideBar ? [styles.sideTab, isSelected && styles.selectedSideTab] : styles.bottomTab}
+        >
+            <Icon size={22} color={tones[tone].text} />
+            <AppText
+                variant="label"
+                tone={tone}
+                numberOfLines={1}
+                allowFontScaling={isSideBar}
+                style={!isSideBar && styles.bottomLabel}
+            >
+                {t(labelKey)}
+            </AppText>
+        </Touchable>
+    );
+});
+
 /** Tabs share the width by label length: in equal fifths of a 360 px screen, "Announcements" is cut off. */
 export default function TabBar({ tabRoutes, selectedName, onSelect, insets, isSideBar = false }) {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
-    const { tones } = useTheme();
 
-    function renderTab({ name, icon: Icon, labelKey }) {
-        const isSelected = name === selectedName;
-        const tone = isSelected ? 'blue' : 'grey';
-        return (
-            <Touchable
-                key={name}
-                role="tab"
-                aria-selected={isSelected}
-                onPress={() => onSelect(name)}
-                style={isSideBar ? [styles.sideTab, isSelected && styles.selectedSideTab] : styles.bottomTab}
-            >
-                <Icon size={22} color={tones[tone].text} />
-                <AppText
-                    variant="label"
-                    tone={tone}
-                    numberOfLines={1}
-                    allowFontScaling={isSideBar}
-                    style={!isSideBar && styles.bottomLabel}
-                >
-                    {t(labelKey)}
-                </AppText>
-            </Touchable>
-        );
-    }
+    const renderTab = (route) => (
+        <TabButton
+            key={route.name}
+            route={route}
+            isSelected={route.name === selectedName}
+            isSideBar={isSideBar}
+            onSelect={onSelect}
+        />
+    );
 
     if (!isSideBar) {
         return (

@@ -13,6 +13,9 @@ import Sheet from '../common/Sheet';
 function FullListSheet({ title, items, renderRow, getText, onClose }) {
     const { t } = useTranslation();
     const search = useSearch(items, { getText });
+    const isFocused = useIsFocused();
+    // The sheet would cover the screen that one of its rows leads to.
+    if (!isFocused) return null;
     return (
         <Sheet title={title} onClose={onClose} isScrollable={false}>
             <CardList
@@ -31,8 +34,6 @@ function FullListSheet({ title, items, renderRow, getText, onClose }) {
 export default function TruncatedList({ maxRowCount, edgeTone, ...listProps }) {
     const { t } = useTranslation();
     const [isExpanded, setIsExpanded] = useState(false);
-    // A sheet would cover the screen that one of its rows leads to.
-    const isFocused = useIsFocused();
     const { title, items, renderRow } = listProps;
     if (items.length === 0) return null;
     const showAllLabel = t('dashboard.showAll', { total: items.length });
@@ -52,7 +53,7 @@ export default function TruncatedList({ maxRowCount, edgeTone, ...listProps }) {
                     />
                 )}
             </RowGroup>
-            {isExpanded && isFocused && <FullListSheet {...listProps} onClose={() => setIsExpanded(false)} />}
+            {isExpanded && <FullListSheet {...listProps} onClose={() => setIsExpanded(false)} />}
         </>
     );
 }
