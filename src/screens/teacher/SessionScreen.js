@@ -62,8 +62,11 @@ function RegisterList({ register, isLive, onMark, onScanned }) {
             message={t('attendance.session.noPupilsHint')}
         />
     );
-    const renderRow = ({ id, history, markedBy, ...rowProps }) => (
-        <RegisterRow studentId={id} {...rowProps} onMark={onMark} onOpenOptions={setSelectedId} />
+    const renderRow = useCallback(
+        ({ id, history, markedBy, ...rowProps }) => (
+            <RegisterRow studentId={id} {...rowProps} onMark={onMark} onOpenOptions={setSelectedId} />
+        ),
+        [onMark],
     );
     return (
         <>

@@ -4,6 +4,8 @@ import { listEnrolledStudentIds, listExpectedStudentIds } from '@rehal/functions
 import { compareByName } from '@rehal/functions/domain/text';
 import { localizeStudentName } from '../people/localizeStudentName';
 
+const EMPTY_HISTORY = [];
+
 /** A local change is { studentId, entry, isPending, createdAt }: a history entry made on this device. */
 export function listLocalMarks(outboxItems, { sessionId, userId }) {
     return outboxItems
@@ -32,11 +34,15 @@ export function buildRegisterRows({ roster, session, records, localChanges }) {
         .map((record) => record.studentId);
 
     function buildRow(studentId) {
-        const storedHistory = recordsByStudent.get(studentId)?.history ?? [];
+        const storedHistory = recordsByStudent.get(studentId)?.history ?? EMPTY_HISTORY;
         const unsettledChanges = (changesByStudent.get(studentId) ?? [])
             .filter(({ entry }) => !storedHistory.some(({ id }) => id === entry.id))
             .sort((first, second) => first.createdAt - second.createdAt);
-        const history = [...storedHistory, ...unsettledChanges.map(({ entry }) => entry)];
+        // An unchanged row keeps its array, so that the list can skip it.
+        const history =
+            unsettledChanges.length === 0
+                ? storedHistory
+                : [...storedHistory, ...unsettledChanges.map(({ entry }) => entry)];
         return {
             id: studentId,
             name: localizeStudentName(roster[studentId].name),
