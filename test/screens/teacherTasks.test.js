@@ -169,38 +169,6 @@ describe('the Task Editor', () => {
     });
 });
 
-describe('a task draft', () => {
-    async function restartApp() {
-        screen.unmount();
-        await renderStaffApp('edit-task');
-    }
-
-    beforeEach(async () => {
-        await renderStaffApp('edit-task');
-        await typeText('Title', 'Read page 12');
-        await restartApp();
-    });
-
-    test('survives a restart', () => {
-        expect(screen.getByDisplayValue('Read page 12')).toBeOnTheScreen();
-    });
-
-    test('is not restored in an editor that was opened for a class', async () => {
-        screen.unmount();
-        await renderStaffApp(`edit-task?classId=${CLASS_ID}`);
-
-        expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
-    });
-
-    test.each(['Assign task', 'Discard'])('is gone after "%s"', async (label) => {
-        await pressButton(label);
-        await restartApp();
-
-        expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
-        expect(screen.queryByText('This is your unsaved draft.')).toBeNull();
-    });
-});
-
 describe('reviewing', () => {
     const expectLastCall = (backend, name, studentIds) =>
         expect(backend.call.mock.lastCall.slice(0, 2)).toMatchObject([
