@@ -1,5 +1,5 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 import { getCollectionPath, toDocumentData, toRecord } from '../domain/documents.js';
 import { bindFilters } from '../domain/queryDefinition.js';
 
@@ -80,6 +80,20 @@ function createTransactionReader(institutionId, firestoreTransaction) {
     });
 }
 
+/**
+ * When contention aborts a transaction during a query, the SDK resends the query with the closed transaction.
+ * It does not retry the error that results, so this restores the status that it does retry.
+ */
+function rethrowClosedAsAborted(error) {
+    if (
+        error.code === GrpcStatus.INVALID_ARGUMENT &&
+        error.message.includes('Transaction is invalid or closed')
+    ) {
+        error.code = GrpcStatus.ABORTED;
+    }
+    throw error;
+}
+
 /** Writes are buffered until `callback` returns. A read may follow a write, and does not see it. */
 function runTransaction(institutionId, callback) {
     return getDatabase().runTransaction(async (firestoreTransaction) => {
@@ -89,14 +103,15 @@ function runTransaction(institutionId, callback) {
                 firestoreTransaction[method](getDocumentRef(institutionId, collection, id), ...values),
             );
         };
-        const result = await callback({
+        const transaction = {
             ...createTransactionReader(institutionId, firestoreTransaction),
             set: (collection, id, record) => addWrite('set', collection, id, toDocumentData(record)),
             merge: (collection, id, fields) =>
                 addWrite('set', collection, id, toDocumentData(fields), { merge: true }),
             update: (collection, id, fields) => addWrite('update', collection, id, toDocumentData(fields)),
             delete: (collection, id) => addWrite('delete', collection, id),
-        });
+        };
+        const result = await Promise.resolve(callback(transaction)).catch(rethrowClosedAsAborted);
         writes.forEach((write) => write());
         return result;
     });
