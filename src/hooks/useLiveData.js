@@ -19,8 +19,8 @@ function combineData(results) {
         : results.map((result) => result.data);
 }
 
-const selectFirst = (results) => results[0] ?? null;
-const selectRecords = (results) => results.flat().filter(Boolean);
+export const selectFirst = (results) => results[0] ?? null;
+export const selectRecords = (results) => results.flat().filter(Boolean);
 
 /** `select` turns the list of the sources' results into `data`. `retention` is 'recent' or 'permanent'. */
 export function useLiveSources(sources, select, { retention = 'recent' } = {}) {

@@ -8,11 +8,9 @@ import {
     listStudentSources,
 } from '../utils/notifications/reminderSources';
 import { useCurrentMinute } from './useClock';
-import { useLiveSources } from './useLiveData';
+import { selectRecords, useLiveSources } from './useLiveData';
 import { useOutboxState } from './useOutbox';
 import { useInstitution } from './useViewers';
-
-const selectRecords = (results) => results.flat().filter(Boolean);
 
 /** Undefined until the server confirms it, since the background task may have stored newer data than the cache's. */
 function useConfirmedRecords(sources) {

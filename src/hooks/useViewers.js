@@ -3,12 +3,11 @@ import { useAccount } from '../context/AccountContext';
 import { selectViewer } from '../context/authStore';
 import { useServices } from '../context/ServicesContext';
 import { listViewers } from '../utils/viewers';
-import { useLiveSources } from './useLiveData';
+import { selectFirst, useLiveSources } from './useLiveData';
 
 const PERMANENT = { retention: 'permanent' };
 
 const selectViewers = ([memberships]) => ({ memberships, viewers: listViewers(memberships) });
-const selectFirst = ([record]) => record;
 
 /** The login's memberships in every institution, and the viewers that they allow. */
 export function useViewers() {

@@ -13,6 +13,10 @@ export function toggleItem(items, item) {
     return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
 
+export function listIds(records) {
+    return records.map((record) => record.id);
+}
+
 export function indexById(records) {
     return new Map(records.map((record) => [record.id, record]));
 }

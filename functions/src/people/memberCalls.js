@@ -1,5 +1,6 @@
 import { createPreconditionError } from '../core/errors.js';
 import { requireRecord } from '../core/guards.js';
+import { listIds } from '../domain/arrays.js';
 import { deriveId } from '../core/ids.js';
 import { holdsStudent } from '../domain/people/access.js';
 import { studentsByHolder } from '../domain/people/queries.js';
@@ -16,8 +17,6 @@ import { revokePersonalInvites } from './invites.js';
 import { endAdminRole, unassignClasses, unlinkStudents } from './memberAccess.js';
 import { savePeople } from './savePeople.js';
 import { buildRestoredStudent } from './studentRemoval.js';
-
-const listIds = (records) => records.map((record) => record.id);
 
 export const changeRole = defineAdminCall(changeRoleSchema, async (transaction, { input, now }) => {
     const { userId, role } = input;

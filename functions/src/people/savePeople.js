@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
 import { createPreconditionError } from '../core/errors.js';
-import { indexById, listUnique } from '../domain/arrays.js';
+import { indexById, listIds, listUnique } from '../domain/arrays.js';
 import { STAFF_ROLES } from '../domain/people/access.js';
 import { deriveAccessLists } from '../domain/people/accessLists.js';
 import { INSTITUTION_MAX_CLASSES } from '../domain/people/limits.js';
@@ -10,8 +10,6 @@ import { listCurrentClassIds, updateRoster } from '../domain/people/records.js';
 import { buildSearchKeys } from '../domain/people/searchKeys.js';
 import { toSearchKey } from '../domain/text.js';
 import { requireWithinLimit, requireWithinSizeLimits } from './sizeLimits.js';
-
-const listIds = (records) => records.map((record) => record.id);
 
 /** A record in `changedRecords` replaces the stored one with the same id. */
 function overlayRecords(storedRecords, changedRecords) {

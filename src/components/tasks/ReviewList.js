@@ -1,4 +1,4 @@
-import { toggleItem } from '@rehal/functions/domain/arrays';
+import { listIds, toggleItem } from '@rehal/functions/domain/arrays';
 import { REVIEW_MAX_ASSIGNMENT_COUNT } from '@rehal/functions/domain/tasks/schemas';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState } from 'react';
@@ -16,7 +16,6 @@ import SubmitFooter from '../common/SubmitFooter';
 import ReviewRow from './ReviewRow';
 import ReviewSheet from './ReviewSheet';
 
-const listIds = (assignments) => assignments.map(({ id }) => id);
 const getSearchText = ({ name, title, className }) => `${name} ${title} ${className}`;
 
 /** Approves the selection, or all the submitted work if nothing is selected. */
