@@ -10,7 +10,10 @@ const { settings, missingNames } = readSettings();
 if (missingNames.length > 0) {
     registerRootComponent(createMissingSettingsApp(missingNames));
 } else {
-    const services = createServices(settings, () => import('./src/signedIn'));
+    const services = createServices(settings, {
+        importAuthModule: () => import('./src/services/auth'),
+        importSignedInModule: () => import('./src/signedIn'),
+    });
     defineBackgroundSync(services);
     registerRootComponent(createApp(services));
 }

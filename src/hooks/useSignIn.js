@@ -22,6 +22,8 @@ export function useSignIn() {
     /** Resolves to false if the link was sent to another address. */
     async function completeSignIn(email, link) {
         try {
+            if (!(await auth.isSignInLink(link)))
+                throw createAppError('link is not a sign-in link', 'auth.errors.linkGarbled');
             await auth.signInWithLink(email, link);
             return true;
         } catch (error) {
@@ -33,8 +35,6 @@ export function useSignIn() {
     }
 
     async function openLink(link) {
-        if (!auth.isSignInLink(link))
-            throw createAppError('link is not a sign-in link', 'auth.errors.linkGarbled');
         if (!pendingEmail || !(await completeSignIn(pendingEmail, link))) setUnconfirmedLink(link);
     }
 

@@ -1,22 +1,27 @@
 import { initializeApp } from 'firebase/app';
-import { createAuthService } from './auth';
+import { createLazyAuthService } from './lazyAuth';
 import * as links from './links';
 import * as network from './network';
 
 /**
- * What the sign-in screen needs. `importSignedInModule` resolves to src/signedIn.js, which creates the
- * other services.
+ * What the sign-in screen needs. `importAuthModule` resolves to src/services/auth.js, and
+ * `importSignedInModule` to src/signedIn.js, which creates the other services.
  */
-export function createServices(settings, importSignedInModule) {
+export function createServices(settings, { importAuthModule, importSignedInModule }) {
     const firebaseApp = initializeApp(settings.firebase);
+    const auth = createLazyAuthService(async () => {
+        const { createAuthService } = await importAuthModule();
+        return createAuthService(firebaseApp, settings);
+    });
     return {
-        auth: createAuthService(firebaseApp, settings),
+        auth,
         importSignedInModule,
         links,
         network,
         async loadSignedInServices() {
-            const { createSignedInServices } = await importSignedInModule();
-            return createSignedInServices(firebaseApp);
+            // Until Auth is initialised, Firestore sends its requests without a token and is denied.
+            const [signedInModule] = await Promise.all([importSignedInModule(), auth.loadService()]);
+            return signedInModule.createSignedInServices(firebaseApp);
         },
     };
 }

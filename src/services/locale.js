@@ -10,7 +10,7 @@ export function getDeviceLanguages() {
     return listLanguageCodes(getLocales());
 }
 
-/** Android and browsers can change language while the app is running. */
+/** Android can change language while the app is running. */
 export function useDeviceLanguages() {
     return listLanguageCodes(useLocales());
 }

@@ -1,5 +1,5 @@
 import { fetchSignInLink } from '../emulators/mailbox.js';
-import { REFUSED_CALL_PATTERN } from '../support/browser/device.js';
+import { NETWORK_ERROR_PATTERN, REFUSED_CALL_PATTERN } from '../support/browser/device.js';
 import { AUTH_ORIGIN } from '../support/browser/site.js';
 import { getFunctionUrl } from '../support/httpCall.js';
 import { createClassroom, createUserId, getEmail } from '../support/school.js';
@@ -74,6 +74,24 @@ test('with no network, sending keeps the address and can be retried', async ({ o
     await device.getButton('Send me a sign-in link').click();
 
     await expect(device.getText('Check your e-mail')).toBeVisible();
+});
+
+test('after a failed download of Firebase Auth, sending can be retried and the link signs in', async ({
+    openDevice,
+}) => {
+    const device = await openDevice();
+    device.expectConsoleError(NETWORK_ERROR_PATTERN);
+    await device.context.route('**/auth-*.js', (route) => route.abort());
+    await device.page.reload();
+    await device.getField('E-mail address').fill(getEmail(createUserId()));
+    await device.getButton('Send me a sign-in link').click();
+    await expect(device.getText(/couldn’t connect/)).toBeVisible();
+
+    await device.context.unrouteAll();
+    await device.getButton('Send me a sign-in link').click();
+    await device.getButton('Open the link').click();
+
+    await expect(getSignOutButton(device)).toBeVisible();
 });
 
 test('signing out leaves nothing of the school on the device', async ({ openDevice }) => {

@@ -32,6 +32,13 @@ test('a link that opens the app signs in with the pending address', async () => 
     expect(services.auth.signInWithLink).toHaveBeenCalledWith('amina@example.com', LINK);
 });
 
+test('a link from another device asks for its address while Firebase Auth is still loading', async () => {
+    const services = await renderSignIn();
+    services.auth.isSignInLink.mockReturnValue(new Promise(() => {}));
+    await openLink(services);
+    expect(screen.getByText('Confirm your e-mail address')).toBeOnTheScreen();
+});
+
 test('a mistyped address is explained and not sent', async () => {
     const { auth } = await renderSignIn();
     await requestLink('amina@example');
