@@ -1,5 +1,6 @@
-import { memo } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/shallow';
 import { RADIUS, SPACING } from '../../theme/theme';
 import { useStyles } from '../../theme/useTheme';
@@ -7,9 +8,16 @@ import Column from './Column';
 import Divider from './Divider';
 import { SCROLL_REGION_PROPS } from './keyboardProps';
 
+// In screen heights. It holds a class of 30, where the default of 21 would hold all 114 surahs.
+const WINDOW_SIZE = 7;
+
+// FlatList renders a wrapper for every mounted row when any prop changes. It therefore receives only the
+// keys, and its cells read the content from this context.
+const ContentContext = createContext(null);
+
 const getRecordId = (record) => record.id;
 
-function Cell({ item, index, isLast, isGrouped, renderRow }) {
+function RowFrame({ item, index, isLast, isGrouped, renderRow }) {
     const styles = useStyles(createStyles);
     if (!isGrouped) return <View style={index > 0 && styles.spaced}>{renderRow(item, index)}</View>;
     return (
@@ -20,11 +28,36 @@ function Cell({ item, index, isLast, isGrouped, renderRow }) {
     );
 }
 
-function areCellsEqual({ item: previousItem, ...previousProps }, { item, ...props }) {
+function areRowPropsEqual({ item: previousItem, ...previousProps }, { item, ...props }) {
     return shallow(previousItem, item) && shallow(previousProps, props);
 }
 
-const MemoizedCell = memo(Cell, areCellsEqual);
+const MemoizedRowFrame = memo(RowFrame, areRowPropsEqual);
+
+function RowCell({ index }) {
+    const { items, isGrouped, renderRow } = useContext(ContentContext);
+    return (
+        <MemoizedRowFrame
+            item={items[index]}
+            index={index}
+            isLast={index === items.length - 1}
+            isGrouped={isGrouped}
+            renderRow={renderRow}
+        />
+    );
+}
+
+function HeaderCell() {
+    const { header } = useContext(ContentContext);
+    return <Column style={useStyles(createStyles).header}>{header}</Column>;
+}
+
+function FooterCell() {
+    const { footer } = useContext(ContentContext);
+    return <Column style={useStyles(createStyles).spaced}>{footer}</Column>;
+}
+
+const renderCell = ({ index }) => <RowCell index={index} />;
 
 /**
  * A virtualised list, for a Screen or Sheet with `isScrollable={false}`. Its rows are drawn as one card,
@@ -42,31 +75,24 @@ export default function CardList({
     ...listProps
 }) {
     const styles = useStyles(createStyles);
-
-    const renderItem = ({ item, index }) => (
-        <MemoizedCell
-            item={item}
-            index={index}
-            isLast={index === items.length - 1}
-            isGrouped={isGrouped}
-            renderRow={renderRow}
-        />
-    );
-
+    const selectKeys = useShallow((records) => records.map(getKey));
     return (
-        <FlatList
-            data={items}
-            renderItem={renderItem}
-            keyExtractor={getKey}
-            ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
-            ListFooterComponent={footer ? <Column style={styles.spaced}>{footer}</Column> : null}
-            ListEmptyComponent={empty}
-            initialNumToRender={12}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            {...SCROLL_REGION_PROPS}
-            {...listProps}
-        />
+        <ContentContext value={{ items, isGrouped, renderRow, header, footer }}>
+            <FlatList
+                data={selectKeys(items)}
+                renderItem={renderCell}
+                keyExtractor={String}
+                ListHeaderComponent={header ? HeaderCell : null}
+                ListFooterComponent={footer ? FooterCell : null}
+                ListEmptyComponent={items.length === 0 ? empty : null}
+                initialNumToRender={12}
+                windowSize={WINDOW_SIZE}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+                {...SCROLL_REGION_PROPS}
+                {...listProps}
+            />
+        </ContentContext>
     );
 }
 
@@ -75,7 +101,11 @@ const createStyles = ({ colors }) =>
         content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
         header: { marginBottom: SPACING.md },
         spaced: { marginTop: SPACING.md },
-        row: { backgroundColor: colors.card, overflow: 'hidden' },
-        firstRow: { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
-        lastRow: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
+        row: { backgroundColor: colors.card },
+        firstRow: { overflow: 'hidden', borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
+        lastRow: {
+            overflow: 'hidden',
+            borderBottomStartRadius: RADIUS.card,
+            borderBottomEndRadius: RADIUS.card,
+        },
     });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -14,7 +14,7 @@ import { BackIcon } from './directionalIcons';
 import IconButton from './IconButton';
 import Row from './Row';
 
-export default function ScreenHeader({ title, subtitle, action, isUpdating }) {
+function ScreenHeader({ title, subtitle, action, isUpdating }) {
     const { t } = useTranslation();
     const { colors } = useTheme();
     const navigation = useNavigation();
@@ -53,6 +53,8 @@ export default function ScreenHeader({ title, subtitle, action, isUpdating }) {
         </Row>
     );
 }
+
+export default memo(ScreenHeader);
 
 const styles = StyleSheet.create({
     header: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.lg, paddingBottom: SPACING.md },

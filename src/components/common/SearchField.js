@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { LAYOUT } from '../../theme/theme';
@@ -7,7 +8,7 @@ import { useStyles, useTheme } from '../../theme/useTheme';
 import { createFieldStyles, getInputAlignment } from './FieldFrame';
 import IconButton from './IconButton';
 
-export default function SearchField({ label, value, onChange }) {
+function SearchField({ label, value, onChange }) {
     const { t } = useTranslation();
     const fieldStyles = useStyles(createFieldStyles);
     const { colors } = useTheme();
@@ -42,6 +43,8 @@ export default function SearchField({ label, value, onChange }) {
         </View>
     );
 }
+
+export default memo(SearchField);
 
 const styles = StyleSheet.create({
     container: { justifyContent: 'center' },

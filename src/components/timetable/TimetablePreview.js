@@ -53,7 +53,6 @@ export default function TimetablePreview({ importer, onSaved }) {
                     <TimetableRow day={day} times={times} storedTimes={storedTimes} />
                 )}
                 header={<TimetableSummary importer={importer} days={days} />}
-                windowSize={7}
             />
         </ImportPreviewScreen>
     );

@@ -109,7 +109,6 @@ export default function MemorisationScreen({ navigation }) {
                 <CardList
                     items={listSurahs()}
                     getKey={({ number }) => String(number)}
-                    windowSize={7}
                     renderRow={(surah) => (
                         <SurahRow
                             summary={summary}

@@ -28,6 +28,9 @@ import { formatDateTime } from '../../utils/format';
 // In a class of ordinary size, a search box would only push the rows further from the scanner.
 const SEARCH_MIN_ROW_COUNT = 36;
 
+// One element, so that the screen's header does not render again for each mark.
+const CONNECTION_PILL = <ConnectionPill />;
+
 function RegisterList({ register, isLive, onMark, onScanned }) {
     const { t } = useTranslation();
     const { schoolClass, session, rows, counts } = register;
@@ -135,7 +138,7 @@ export default function SessionScreen({ route, navigation }) {
         <Screen
             title={schoolClass?.name ?? t('attendance.session.title')}
             subtitle={session && describeTimes()}
-            action={!isVoid && <ConnectionPill />}
+            action={!isVoid && CONNECTION_PILL}
             result={result}
             isScrollable={false}
             showsOfflineNotice={false}
