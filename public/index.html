@@ -24,6 +24,10 @@
             #root {
                 display: flex;
             }
+            /* Hidden tabs keep their scroll position, and are not restyled or painted on a tab switch. */
+            [inert] {
+                content-visibility: hidden;
+            }
             /* The ring is inset, because lists and cards clip what lies outside them. */
             :focus-visible {
                 outline: 2px solid #4a86e8;

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useViewer } from '../context/ViewerContext';
 
 const DEFAULT_STALE_TIME_MS = 5000;
+const SLOW_LOAD_MS = 500;
 
 /** One-time reads, with the same method names as the server's store. */
 export function createReader(backend, institutionId) {
@@ -18,6 +19,7 @@ export function createReader(backend, institutionId) {
 /**
  * Server state that is read once, and again when its screen regains focus after `staleTimeMs`.
  * `load` receives a reader. Returns the same shape as the live hooks. It is persisted only with `retention`.
+ * `isStale` is true only during a slow load, so a quick one that changes nothing renders nothing.
  */
 export function useFetchedData(
     key,
@@ -29,9 +31,21 @@ export function useFetchedData(
     const navigation = useNavigation();
     const queryClient = useQueryClient();
     const queryKey = [institutionId, 'fetched', ...key];
+    const [isLoadSlow, setIsLoadSlow] = useState(false);
+
+    async function loadData() {
+        const timer = setTimeout(() => setIsLoadSlow(true), SLOW_LOAD_MS);
+        try {
+            return await load(createReader(backend, institutionId));
+        } finally {
+            clearTimeout(timer);
+            setIsLoadSlow(false);
+        }
+    }
+
     const query = useQuery({
         queryKey,
-        queryFn: () => load(createReader(backend, institutionId)),
+        queryFn: loadData,
         // useIsFocused would render both screens again on each navigation.
         enabled: () => isEnabled && navigation.isFocused(),
         staleTime: staleTimeMs,
@@ -42,12 +56,7 @@ export function useFetchedData(
         queryClient.refetchQueries({ queryKey, exact: true, predicate }, { cancelRefetch: false });
     });
     useEffect(() => navigation.addListener('focus', () => refetchIfStale()), [navigation]);
-    return {
-        data: query.data,
-        error: query.error,
-        isStale: query.fetchStatus !== 'idle',
-        retry: () => query.refetch(),
-    };
+    return { data: query.data, error: query.error, isStale: isLoadSlow, retry: () => query.refetch() };
 }
 
 /** Returns a function that reloads every useFetchedData result whose key starts with its arguments. */

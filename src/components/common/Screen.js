@@ -6,32 +6,32 @@ import SyncStatus from './SyncStatus';
 
 /**
  * A screen inside the navigator. With `result`, from a data hook, `children` is a function of its data
- * (see DataBoundary). `action` sits in the header, `footer` holds the main action, and `isWide` is for
- * office screens.
+ * (see DataBoundary). A screen with its own DataBoundary passes `headerResult`, for the updating marker.
+ * `action` sits in the header, `footer` holds the main action, and `isWide` is for office screens.
  */
 export default function Screen({
     title,
     subtitle,
     action,
     result,
+    headerResult = result,
     isScrollable = true,
     isWide = false,
     showsOfflineNotice = true,
     children,
     ...frameProps
 }) {
-    const hasData = Boolean(result?.data);
     const header = (
         <>
             <ScreenHeader
                 title={title}
                 subtitle={subtitle}
                 action={action}
-                isUpdating={hasData && result.isStale && !result.error}
+                isUpdating={Boolean(headerResult?.data) && headerResult.isStale && !headerResult.error}
             />
             <SyncStatus
                 showsOfflineNotice={showsOfflineNotice}
-                refreshError={hasData ? result.error : null}
+                refreshError={result?.data ? result.error : null}
                 onRetry={result?.retry}
             />
         </>

@@ -51,6 +51,7 @@ export default function PathList({ viewSwitch }) {
             title={t('tasks.title')}
             subtitle={t('paths.title')}
             action={<Button label={t('paths.new')} icon={Plus} isCompact onPress={openEditor} />}
+            headerResult={result}
             isScrollable={false}
         >
             <CardList

@@ -88,6 +88,7 @@ export default function TaskPeriodList({ period, viewSwitch }) {
                     <Button label={t('tasks.list.new')} icon={Plus} isCompact onPress={openEditor} />
                 )
             }
+            headerResult={result}
             isScrollable={false}
         >
             <TaskCardList

@@ -119,6 +119,7 @@ export default function PeopleScreen({ navigation }) {
             title={t('people.title')}
             subtitle={institution.name}
             action={actions}
+            headerResult={directory}
             isScrollable={false}
             isWide
         >

@@ -18,7 +18,8 @@ import { getFirstName } from '../../utils/names';
 
 export default function TodayScreen({ navigation }) {
     const { t } = useTranslation();
-    const student = useHeldStudent(useViewer()).data;
+    const studentResult = useHeldStudent(useViewer());
+    const student = studentResult.data;
     const today = useToday();
     const hijriDate = useHijriDate();
     const actions = (
@@ -32,6 +33,7 @@ export default function TodayScreen({ navigation }) {
             title={student ? t('today.greeting', { name: getFirstName(student.name) }) : t('today.title')}
             subtitle={joinDetails(formatDay(today), hijriDate)}
             action={actions}
+            headerResult={studentResult}
         >
             <PrayerCard />
             <Button
