@@ -12,29 +12,38 @@ export function useSaveAnnouncement(announcementId) {
     const { backend } = useServices();
     const { institutionId, userId } = useViewer();
     const runRequest = useIdempotentRequest('announcements');
+    const commitWrite = (write) => backend.commit(institutionId, [{ collection: 'announcements', ...write }]);
 
-    function editAnnouncement({ title, body }) {
-        const data = { title, body, editedAt: backend.serverTime };
-        return backend.commit(institutionId, [
-            { operation: 'update', collection: 'announcements', id: announcementId, data },
-        ]);
+    function editAnnouncement(id, { title, body }) {
+        return commitWrite({ operation: 'update', id, data: { title, body, editedAt: backend.serverTime } });
     }
 
-    function publishAnnouncement(fields) {
-        const record = {
-            ...fields,
-            audience: getAnnouncementAudience(fields),
-            publishedAt: backend.serverTime,
-        };
-        return runRequest(fields, (id) =>
-            createOnce(
-                { backend, institutionId, userId },
-                { collection: 'announcements', ownerField: 'authorId', records: [{ ...record, id }] },
-            ),
+    /** Resolves to false if it withdrew an earlier attempt instead, since an audience cannot be edited. */
+    async function publishWithId(id, fields) {
+        const audience = getAnnouncementAudience(fields);
+        const record = { ...fields, id, audience, publishedAt: backend.serverTime };
+        const earlierAttempt = await createOnce(
+            { backend, institutionId, userId },
+            { collection: 'announcements', ownerField: 'authorId', records: [record] },
         );
+        if (!earlierAttempt) return true;
+        if (earlierAttempt.audience !== audience) {
+            await commitWrite({ operation: 'delete', id });
+            return false;
+        }
+        const isEdited = earlierAttempt.title !== fields.title || earlierAttempt.body !== fields.body;
+        if (isEdited) await editAnnouncement(id, fields);
+        return true;
     }
 
-    return useAction(announcementId ? editAnnouncement : publishAnnouncement);
+    async function publishAnnouncement(fields) {
+        const isPublished = await runRequest(fields, (id) => publishWithId(id, fields));
+        if (!isPublished) await publishAnnouncement(fields);
+    }
+
+    return useAction((fields) =>
+        announcementId ? editAnnouncement(announcementId, fields) : publishAnnouncement(fields),
+    );
 }
 
 /** An action that takes an announcement, asks, and resolves to whether it was withdrawn. */

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useViewer } from '../context/ViewerContext';
 import { useIdempotentRequest } from './useIdempotentRequest';
@@ -8,12 +7,9 @@ export function useAuthoredDocument(collection, existingId) {
     const { backend } = useServices();
     const { institutionId, userId } = useViewer();
     const runRequest = useIdempotentRequest(collection);
-    // One form creates one document, even if its values change between attempts.
-    const attemptedIdRef = useRef(undefined);
     const commitWrite = (write) => backend.commit(institutionId, [{ collection, ...write }]);
 
     async function writeDocument(id, fields) {
-        attemptedIdRef.current = id;
         // A create whose response was lost has happened, so its retry must be an update.
         const isStored = existingId || (await backend.fetch({ institutionId, collection, id }));
         const authorFields = { createdBy: userId, createdAt: backend.serverTime };
@@ -25,7 +21,7 @@ export function useAuthoredDocument(collection, existingId) {
     /** Resolves to the document's id. Pass `formValues` if `fields` also depend on the time. */
     function saveDocument(fields, formValues = fields) {
         if (existingId) return writeDocument(existingId, fields);
-        return runRequest(formValues, (id) => writeDocument(id, fields), attemptedIdRef.current);
+        return runRequest(formValues, (id) => writeDocument(id, fields));
     }
 
     return { saveDocument, deleteDocument: () => commitWrite({ operation: 'delete', id: existingId }) };

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@rehal/functions/domain/time';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAnnouncement, buildAnnouncementNotice } from './support/notificationRecords';
 import { CLASS_ID, NOW } from './support/records';
 import { answerDialog } from './support/renderApp';
@@ -111,6 +111,36 @@ describe('the editor', () => {
         await pressButton('Publish');
         const [firstCall, secondCall] = backend.commit.mock.calls;
         expect(secondCall).toEqual(firstCall);
+    });
+
+    /** The server stores the announcement, with `storedFields`, but its response is lost. */
+    async function loseFirstResponse(storedFields) {
+        const { backend } = await renderFilledEditor();
+        backend.commit.mockRejectedValueOnce({ code: 'unavailable' });
+        await pressButton('Publish');
+        const [{ id, data }] = backend.commit.mock.lastCall[1];
+        act(() => backend.setRecords('announcements', [{ ...data, publishedAt: NOW, ...storedFields }]));
+        backend.commit.mockClear().mockRejectedValueOnce({ code: 'permission-denied' });
+        const listAcceptedWrites = () => backend.commit.mock.calls.slice(1).flatMap(([, writes]) => writes);
+        return { id, listAcceptedWrites };
+    }
+
+    test('text changed after a lost response edits the stored announcement', async () => {
+        const { id, listAcceptedWrites } = await loseFirstResponse();
+        fireEvent.changeText(screen.getByLabelText('Title'), 'No class on Monday');
+        await pressButton('Publish');
+        expect(listAcceptedWrites()).toMatchObject([
+            { operation: 'update', id, data: { title: 'No class on Monday' } },
+        ]);
+    });
+
+    test('an audience changed after a lost response withdraws it and publishes another', async () => {
+        const { id, listAcceptedWrites } = await loseFirstResponse({ classId: 'other', audience: 'c:other' });
+        await pressButton('Publish');
+        expect(listAcceptedWrites()).toMatchObject([
+            { operation: 'delete', id },
+            { operation: 'set', id: expect.not.stringContaining(id), data: { classId: CLASS_ID } },
+        ]);
     });
 });
 

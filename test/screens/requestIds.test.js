@@ -21,7 +21,18 @@ test('a retry after a restart keeps its requestId', async () => {
     expect(await saveStudentOnce('Idris Noor')).toBe(firstId);
 });
 
-test('other input gets a new requestId', async () => {
+test('a form keeps its requestId when it is edited after a failure', async () => {
+    const calls = { saveStudent: failCall };
+    const { backend } = await renderApp({ userId: 'admin', path: 'edit-student', calls });
+    for (const name of ['Idris Nor', 'Idris Noor']) {
+        await typeText('Full name', name);
+        await pressButton('Save student');
+    }
+    const [firstInput, secondInput] = backend.call.mock.calls.map(([, input]) => input);
+    expect(secondInput).toMatchObject({ name: 'Idris Noor', requestId: firstInput.requestId });
+});
+
+test('other input in another form gets a new requestId', async () => {
     const firstId = await saveStudentOnce('Idris Noor');
     expect(await saveStudentOnce('Aisha Noor')).not.toBe(firstId);
 });

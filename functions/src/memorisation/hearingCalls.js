@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { defineCallable } from '../core/defineFunction.js';
-import { createDocumentId } from '../core/ids.js';
+import { createDocumentId, deriveId } from '../core/ids.js';
 import { listUnique } from '../domain/arrays.js';
 import {
     buildGradedFields,
@@ -16,9 +17,9 @@ import {
     clearClaims,
     listClaimedVerses,
 } from '../domain/memorisation/verseProgress.js';
-import { canManageClass, getStudentAudience, STAFF_ROLES } from '../domain/people/access.js';
-import { createPushGateway } from '../notifications/pushGateway.js';
+import { canManageClass, STAFF_ROLES } from '../domain/people/access.js';
 import { settleAward } from './awards.js';
+import { reverseHearing } from './deleteHearing.js';
 import {
     getEventTime,
     loadSummary,
@@ -26,8 +27,7 @@ import {
     requireActivePupil,
     saveMemorisation,
 } from './records.js';
-
-export const getReviewNoticeId = (hearingId) => `verses_${hearingId}`;
+import { sendReviewNotice } from './reviewNotices.js';
 
 const toResponse = ({ id, award }) => ({ hearingId: id, points: award.verseCount * POINTS_PER_VERSE });
 
@@ -68,54 +68,57 @@ function isRedundantReview({ kind, award, verdict, comment }) {
     return kind === 'review' && award.verseCount === 0 && verdict.returnedVerses.length === 0 && !comment;
 }
 
-/** Only a review sends a notice: the student is present at any other hearing. */
-async function sendReviewNotice(transaction, { id, studentId, verdict, award }, now) {
-    const { surah, returnedVerses } = verdict;
-    const outcome = returnedVerses.length > 0 ? 'returned' : 'verified';
-    const count = returnedVerses.length || award.verseCount;
-    if (count === 0) return;
-    await createPushGateway(transaction, now).schedule({
-        id: getReviewNoticeId(id),
-        audience: getStudentAudience(studentId),
-        titleKey: 'memorisation.notices.title',
-        bodyKey: `memorisation.notices.${outcome}`,
-        values: { surahNumber: surah, count },
-        route: { name: 'Surah', params: { surah } },
+async function addHearing(transaction, { id, fields, input, membership, now }) {
+    const student = await requireActivePupil(transaction, membership, input.studentId);
+    const storedHearing = await transaction.get('hearings', id);
+    if (storedHearing) return toResponse(storedHearing);
+
+    let summary = await loadSummary(transaction, student.id);
+    const { hearing, verseProgressRecords } = await resolveHearing(transaction, {
+        ...fields,
+        ...(await getEventTime(transaction, summary, now)),
+        id,
+        studentId: student.id,
+        classId: chooseClassId(student, membership, input.classId),
+        surahs: listUnique(fields.passages.map(({ surah }) => surah)),
+        heardBy: membership.userId,
     });
+    if (isRedundantReview(hearing)) return { hearingId: null, points: 0 };
+
+    summary = { ...summary, lastEventTime: hearing.heardAt };
+    for (const surah of hearing.surahs) summary = applyHearing(summary, surah, hearing);
+    summary = settleAward(transaction, { summary, hearing, previousAward: NO_AWARD });
+    transaction.set('hearings', id, hearing);
+    await saveMemorisation(transaction, { summary, verseProgressRecords, now });
+    if (hearing.kind === 'review') await sendReviewNotice(transaction, hearing, now);
+    return toResponse(hearing);
+}
+
+/** What the teacher entered. The returned verses follow from the passages and the verified ones. */
+function pickEnteredValues({ kind, grade, passages, stumbles, comment, verdict }) {
+    return { kind, grade, passages, stumbles, comment, verifiedVerses: verdict?.verifiedVerses };
 }
 
 /** `buildFields` turns the call's input into the hearing's { kind, grade, passages, stumbles, verdict }. */
 function defineHearingCallable(schema, buildFields) {
-    return defineCallable({ schema, roles: STAFF_ROLES }, ({ input, membership, store, now }) =>
-        store.runTransaction(async (transaction) => {
-            const student = await requireActivePupil(transaction, membership, input.studentId);
-            const id = createDocumentId(membership.userId, input.requestId);
-            const storedHearing = await transaction.get('hearings', id);
-            if (storedHearing) return toResponse(storedHearing);
-
-            let summary = await loadSummary(transaction, student.id);
-            const fields = buildFields(input);
-            const { hearing, verseProgressRecords } = await resolveHearing(transaction, {
-                ...fields,
-                ...(await getEventTime(transaction, summary, now)),
-                id,
-                studentId: student.id,
-                classId: chooseClassId(student, membership, input.classId),
-                surahs: listUnique(fields.passages.map(({ surah }) => surah)),
-                comment: input.comment ?? '',
-                heardBy: membership.userId,
-            });
-            if (isRedundantReview(hearing)) return { hearingId: null, points: 0 };
-
-            summary = { ...summary, lastEventTime: hearing.heardAt };
-            for (const surah of hearing.surahs) summary = applyHearing(summary, surah, hearing);
-            summary = settleAward(transaction, { summary, hearing, previousAward: NO_AWARD });
-            transaction.set('hearings', id, hearing);
-            await saveMemorisation(transaction, { summary, verseProgressRecords, now });
-            if (hearing.kind === 'review') await sendReviewNotice(transaction, hearing, now);
-            return toResponse(hearing);
-        }),
-    );
+    return defineCallable({ schema, roles: STAFF_ROLES }, async ({ input, membership, store, now }) => {
+        const { studentId } = input;
+        const id = deriveId(studentId, createDocumentId(membership.userId, input.requestId));
+        const fields = { ...buildFields(input), comment: input.comment ?? '' };
+        const earlierAttempt = await store.get('hearings', id);
+        const isEditedRetry =
+            earlierAttempt &&
+            !isDeepStrictEqual(pickEnteredValues(earlierAttempt), pickEnteredValues(fields));
+        // A transaction cannot read its own writes, so replacing a hearing takes two.
+        if (isEditedRetry) {
+            await store.runTransaction((transaction) =>
+                reverseHearing(transaction, { membership, studentId, hearingId: id, now }),
+            );
+        }
+        return store.runTransaction((transaction) =>
+            addHearing(transaction, { id, fields, input, membership, now }),
+        );
+    });
 }
 
 export const verifyVerse = defineHearingCallable(verifyVerseSchema, buildReviewFields);

@@ -1,7 +1,9 @@
 import { defineUserCallable } from '../core/defineFunction.js';
+import { requireMembership } from '../core/guards.js';
 import { createDocumentId } from '../core/ids.js';
 import { openStore } from '../core/store.js';
 import { SCHEMA_VERSION } from '../domain/documents.js';
+import { ADMIN_ROLES } from '../domain/people/access.js';
 import { LOGIN_MAX_CREATED_INSTITUTIONS } from '../domain/people/limits.js';
 import { buildMembership } from '../domain/people/records.js';
 import { createInstitutionSchema, updateInstitutionSchema } from '../domain/people/schemas.js';
@@ -22,13 +24,20 @@ async function countCreation(transaction, userId) {
     transaction.set(collection, 'institutions', { createdCount });
 }
 
+/** A retry may carry values that were edited after the first attempt. */
+async function applyRetry(transaction, userId, { name, type, timezone, displayName }) {
+    const membership = await requireMembership(transaction, userId, ADMIN_ROLES);
+    await savePeople(transaction, { memberships: [{ ...membership, displayName }] });
+    transaction.update('/institutions', transaction.institutionId, { name, type, timezone });
+}
+
 export const createInstitution = defineUserCallable(
     { schema: createInstitutionSchema },
     async ({ input, user, now }) => {
         const { name, type, timezone, displayName, requestId } = input;
         const institutionId = createDocumentId(user.userId, requestId);
         await openStore(institutionId).runTransaction(async (transaction) => {
-            if (await transaction.getInstitution()) return;
+            if (await transaction.getInstitution()) return applyRetry(transaction, user.userId, input);
             await countCreation(transaction, user.userId);
             transaction.set('/institutions', institutionId, {
                 name,

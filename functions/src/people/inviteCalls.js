@@ -16,13 +16,28 @@ import { requireActiveClass, requireUnheldStudent } from './peopleGuards.js';
 // A slip needs time to reach home.
 const REPRINT_MIN_VALIDITY_MS = 7 * DAY_MS;
 
+function hasSameTerms(invite, { role, classId, studentId, days, uses }) {
+    return (
+        invite.role === role &&
+        invite.classId === (classId ?? null) &&
+        invite.studentId === (studentId ?? null) &&
+        invite.expiresAt - invite.createdAt === days * DAY_MS &&
+        invite.uses === uses
+    );
+}
+
 export const createInvite = defineAdminCall(
     createInviteSchema,
     async (transaction, { input, callerId, now }) => {
         const { requestId, ...fields } = input;
         const requestKey = deriveId(transaction.institutionId, createDocumentId(callerId, requestId));
         const [existingInvite] = await transaction.query(invitesByRequest, { requestKey });
-        if (existingInvite) return { code: existingInvite.id };
+        if (existingInvite) {
+            if (hasSameTerms(existingInvite, fields)) return { code: existingInvite.id };
+            // An edited retry gets a new code, so that a code already handed out never changes its role.
+            revokeInvites(transaction, [existingInvite]);
+            transaction.update('/invites', existingInvite.id, { requestKey: null });
+        }
 
         if (fields.classId) await requireActiveClass(transaction, fields.classId);
         if (fields.studentId) await requireUnheldStudent(transaction, fields.studentId);

@@ -22,9 +22,8 @@ export const saveStudent = defineAdminCall(
     async (transaction, { input, callerId, now }) => {
         const { studentId: existingStudentId, requestId, classIds, ...fields } = input;
         const studentId = existingStudentId ?? createDocumentId(callerId, requestId);
-        if (!existingStudentId && (await transaction.get('students', studentId))) return { studentId };
-
-        const baseStudent = existingStudentId
+        const isEdit = existingStudentId || (await transaction.get('students', studentId));
+        const baseStudent = isEdit
             ? await requireActiveStudent(transaction, studentId)
             : buildStudent({ id: studentId, name: fields.name, now });
         for (const classId of classIds ?? []) await requireActiveClass(transaction, classId);

@@ -1,7 +1,7 @@
 import { listClaimedVerses } from '../../../functions/src/domain/memorisation/verseProgress.js';
 import { pointsEventsByStudent } from '../../../functions/src/domain/progress/queries.js';
 import { HOUR_MS } from '../../../functions/src/domain/time.js';
-import { getReviewNoticeId } from '../../../functions/src/memorisation/hearingCalls.js';
+import { getReviewNoticeId } from '../../../functions/src/memorisation/reviewNotices.js';
 import {
     claimVerses,
     getVerseProgress,
