@@ -15,7 +15,11 @@ match /institutions/{institutionId}/remembranceCounts/{countsId} {
             && isCountMap(data.get('partialCounts', {}));
     }
 
+    // Rules have no loops, so the entries are bounded by their total length.
     function isCountMap(value) {
-        return value is map && value.size() <= 300;
+        return value is map
+            && value.size() <= 300
+            && value.keys().join('').size() <= 12000
+            && value.values().join('').matches('[0-9]{0,900}');
     }
 }

@@ -1,4 +1,5 @@
 const OVERSIZED_MAP = Object.fromEntries(Array.from({ length: 301 }, (_, index) => [`item-${index}`, 1]));
+const LONG_ID_MAP = Object.fromEntries([...'abcdefghijklm'].map((letter) => [letter.repeat(1000), 1]));
 
 export default [
     {
@@ -19,6 +20,9 @@ export default [
             'a date that differs from the id': { date: '2027-01-08' },
             'no date': { date: undefined },
             'a list as counts': { counts: ['morning-al-ikhlas'] },
+            'oversized item ids': { counts: LONG_ID_MAP },
+            'text as a count': { counts: { 'morning-al-ikhlas': 'three' } },
+            'a map as a count': { partialCounts: { 'morning-al-ikhlas': { nested: 1 } } },
             'too many counts': { counts: OVERSIZED_MAP },
             'too many partial counts': { partialCounts: OVERSIZED_MAP },
             points: { points: 100 },

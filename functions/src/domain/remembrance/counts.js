@@ -9,7 +9,7 @@ export function getCountsId(studentId, day) {
     return `${studentId}_${day}`;
 }
 
-/** Rules cannot check a map's values, so anything but a positive integer reads as 0. */
+/** Rules cannot check the type of a map's values, so anything but a positive integer reads as 0. */
 export function readCount(counts, itemId) {
     const count = counts?.[itemId];
     return Number.isInteger(count) && count > 0 ? count : 0;
