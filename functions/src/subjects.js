@@ -1,7 +1,8 @@
 // Work that spans subjects. Each subject's lifecycle.js exports the hooks that apply to it, all idempotent:
 //
 //   listProgressDeltas(reader, studentId)                -> deltas that sum to its part of `progress`
-//   listClassMonthDeltas(reader, classId)                -> [{ day, fields }] that sum to its part of `classMonths`
+//   listClassMonthDeltas(reader, { classId, fromDay, toDay })
+//                                                        -> deltas that sum to its part of one `classMonths`
 //   removeStudent(store, { studentId, now })             ends what a removed student must not keep
 //   eraseStudent(store, { studentId, now })              deletes names and free text, and keeps totals
 //   mergeStudent(store, { sourceId, targetId, now })     moves records and points events to the target

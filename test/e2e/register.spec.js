@@ -1,4 +1,4 @@
-import { sessionsByClass } from '../../functions/src/domain/attendance/queries.js';
+import { sessionsStartedSince } from '../../functions/src/domain/attendance/queries.js';
 import { addMonths, DAY_MS, getDay, getMonth } from '../../functions/src/domain/time.js';
 import { Register } from '../support/attendance.js';
 import { getRow, getStat, startSessionOn } from '../support/browser/attendance.js';
@@ -62,7 +62,9 @@ test('a missed register is taken from another time zone, corrected and voided, a
     await expectPoints(5);
     const expectedDay = `${addMonths(getMonth(getDay(Date.now(), school.timezone)), -1)}-01`;
     await expect
-        .poll(() => school.store.query(sessionsByClass, { classId }))
+        .poll(() =>
+            school.store.query(sessionsStartedSince.forClasses, { classIds: [classId], from: new Date(0) }),
+        )
         .toMatchObject([{ day: expectedDay, state: 'closed' }]);
 
     await teacher.getButton(/^Maryam Khan By hand/).click();

@@ -4,10 +4,10 @@ import { runEach } from '../core/runEach.js';
 import { groupBy, listUnique } from '../domain/arrays.js';
 import { mergeDuplicateHistories } from '../domain/attendance/history.js';
 import {
-    attendanceByClass,
+    attendanceByClassAndDays,
     attendanceByStudent,
     marksByStudent,
-    sessionsByClass,
+    sessionsByClassAndDays,
 } from '../domain/attendance/queries.js';
 import { buildProgressDelta } from '../domain/progress/counters.js';
 import { savePeople } from '../people/savePeople.js';
@@ -23,9 +23,9 @@ export async function listProgressDeltas(reader, studentId) {
     return records.filter(isMarked).map((record) => buildProgressDelta(record.day, { [record.status]: 1 }));
 }
 
-export async function listClassMonthDeltas(reader, classId) {
-    const sessions = await reader.query(sessionsByClass, { classId });
-    const records = await reader.query(attendanceByClass, { classId });
+export async function listClassMonthDeltas(reader, parameters) {
+    const sessions = await reader.query(sessionsByClassAndDays, parameters);
+    const records = await reader.query(attendanceByClassAndDays, parameters);
     const recordsBySession = groupBy(records.filter(isMarked), (record) => record.sessionId);
     return sessions
         .filter((session) => session.state === 'closed')
@@ -34,10 +34,7 @@ export async function listClassMonthDeltas(reader, classId) {
                 record.studentId,
                 record.status,
             ]);
-            return {
-                day,
-                fields: { sessions: { [id]: { day, statuses: Object.fromEntries(statusEntries) } } },
-            };
+            return { sessions: { [id]: { day, statuses: Object.fromEntries(statusEntries) } } };
         });
 }
 

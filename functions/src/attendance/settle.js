@@ -15,7 +15,7 @@ import {
     listMarkableStudentIds,
 } from '../domain/attendance/session.js';
 import { getAttendancePoints } from '../domain/attendance/statuses.js';
-import { addCounters } from '../domain/progress/counters.js';
+import { sumCounters } from '../domain/progress/counters.js';
 import { addProgress, mergeClassMonth, setPointsEvent } from '../progress/ledger.js';
 import { loadRoster } from './loadSession.js';
 
@@ -67,7 +67,10 @@ export function writeRow(transaction, { session, row, isExpected, progressFields
     if (isEmpty || isDeepStrictEqual(record, storedRecord)) return status;
 
     transaction.set('attendance', id, record);
-    const counters = addCounters(countStatus(storedRecord?.status ?? 'unmarked', -1), countStatus(status, 1));
+    const counters = sumCounters([
+        countStatus(storedRecord?.status ?? 'unmarked', -1),
+        countStatus(status, 1),
+    ]);
     if (counters.points) {
         const amount = getAttendancePoints(status);
         const detail = { classId, status };

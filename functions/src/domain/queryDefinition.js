@@ -30,6 +30,18 @@ export function defineStaffQuery(options) {
     };
 }
 
+/** One class's records from `fromDay` to `toDay`, inclusive. */
+export function defineClassDaysQuery(collection) {
+    return defineQuery({
+        collection,
+        where: [
+            ['classId', '==', 'classId'],
+            ['day', '>=', 'fromDay'],
+            ['day', '<=', 'toDay'],
+        ],
+    });
+}
+
 export function bindFilters(definition, parameters) {
     return definition.where.map(([field, operator, parameterName]) => {
         if (parameters[parameterName] === undefined) {

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { POINTS_PER_VERSE } from '../domain/memorisation/hearings.js';
 import { replayHistory } from '../domain/memorisation/replay.js';
 import { getWeekStart } from '../domain/memorisation/summary.js';
-import { addCounters, dropZeroCounters } from '../domain/progress/counters.js';
+import { sumCounters, dropZeroCounters } from '../domain/progress/counters.js';
 import { addClassMonthCounters, addProgress, getPointsEventId, setPointsEvent } from '../progress/ledger.js';
 import { loadVerseProgress, saveMemorisation } from './records.js';
 
@@ -20,7 +20,7 @@ export function savePointsEvent(transaction, { id, studentId, surahs, award, day
 
 export function addWeeklyVerses(summary, day, verseCount) {
     const versesByWeek = dropZeroCounters(
-        addCounters(summary.versesByWeek, { [getWeekStart(day)]: verseCount }),
+        sumCounters([summary.versesByWeek, { [getWeekStart(day)]: verseCount }]),
     );
     return { ...summary, versesByWeek };
 }
@@ -51,10 +51,10 @@ async function settleStartingVerses(transaction, studentId, verseProgressRecords
         verseProgressRecords.map(({ surah }) => surah),
     );
     const listEntries = (records) => records.flatMap(({ startingEntries }) => startingEntries);
-    const deltasByDay = [
+    const deltasByDay = sumCounters([
         ...listEntries(storedRecords).map(({ day, verseCount }) => ({ [day]: -verseCount })),
         ...listEntries(verseProgressRecords).map(({ day, verseCount }) => ({ [day]: verseCount })),
-    ].reduce(addCounters, {});
+    ]);
     for (const [day, startingVerses] of Object.entries(deltasByDay)) {
         addProgress(transaction, { studentId, day, counters: { startingVerses } });
     }

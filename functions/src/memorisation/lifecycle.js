@@ -2,7 +2,7 @@
 import { listUnique } from '../domain/arrays.js';
 import { NO_AWARD } from '../domain/memorisation/hearings.js';
 import {
-    hearingsByClass,
+    hearingsByClassAndDays,
     hearingsByStudent,
     verseProgressByStudent,
 } from '../domain/memorisation/queries.js';
@@ -35,11 +35,10 @@ export async function listProgressDeltas(reader, studentId) {
     ];
 }
 
-export async function listClassMonthDeltas(reader, classId) {
-    const hearings = await reader.query(hearingsByClass, { classId });
+export async function listClassMonthDeltas(reader, parameters) {
+    const hearings = await reader.query(hearingsByClassAndDays, parameters);
     return hearings.filter(hasAward).map(({ studentId, day, award }) => ({
-        day,
-        fields: { students: { [studentId]: { [day]: { versesVerified: award.verseCount } } } },
+        students: { [studentId]: { [day]: { versesVerified: award.verseCount } } },
     }));
 }
 

@@ -3,17 +3,36 @@ import { defineSchedule } from '../core/defineFunction.js';
 import { runEach } from '../core/runEach.js';
 import { openStore, queryAllInstitutions } from '../core/store.js';
 import { listUnique } from '../domain/arrays.js';
-import { studentsNeedingCleanup } from '../domain/people/queries.js';
-import { rebuildClassMonths, rebuildProgress } from '../progress/rebuild.js';
+import { studentsByMergeTarget, studentsNeedingCleanup } from '../domain/people/queries.js';
+import { classMonthsByClass } from '../domain/progress/queries.js';
+import { getDay, getMonth } from '../domain/time.js';
+import { rebuildClassMonth, rebuildProgress } from '../progress/rebuild.js';
 import { collectFromSubjects } from '../subjects.js';
 import { savePeople } from './savePeople.js';
+
+function hasStudent({ students = {}, sessions = {} }, studentId) {
+    return studentId in students || Object.values(sessions).some(({ statuses }) => statuses?.[studentId]);
+}
+
+/** The month in which the target's oldest duplicate was created. A merge can change verse awards from then on. */
+async function loadFirstDuplicateMonth(store, targetId) {
+    const { timezone } = await store.getInstitution();
+    const duplicates = await store.query(studentsByMergeTarget, { studentId: targetId });
+    return getMonth(getDay(Math.min(...duplicates.map(({ createdAt }) => createdAt)), timezone));
+}
 
 async function moveRecords(store, { sourceId, targetId, now }) {
     await collectFromSubjects('mergeStudent', store, { sourceId, targetId, now });
     const { enrolments } = await store.get('students', targetId);
     const classIds = listUnique(enrolments.map((enrolment) => enrolment.classId));
     await runEach([sourceId, targetId], (studentId) => rebuildProgress(store, studentId));
-    await runEach(classIds, (classId) => rebuildClassMonths(store, classId));
+
+    const firstMonth = await loadFirstDuplicateMonth(store, targetId);
+    const isAffected = (classMonth) => classMonth.month >= firstMonth || hasStudent(classMonth, sourceId);
+    await runEach(classIds, async (classId) => {
+        const classMonths = await store.query(classMonthsByClass, { classId });
+        await runEach(classMonths.filter(isAffected), (classMonth) => rebuildClassMonth(store, classMonth));
+    });
 }
 
 async function cleanUpStudent(store, student, now) {

@@ -1,7 +1,10 @@
-import { addCounters, buildProgressDelta, getClassMonthId } from '../domain/progress/counters.js';
+import { runEach } from '../core/runEach.js';
+import { listUnique } from '../domain/arrays.js';
+import { sumCounters, buildProgressDelta, getClassMonthId } from '../domain/progress/counters.js';
 import { getRetainedDays } from '../domain/progress/days.js';
 import { classMonthsByClass, pointsEventsByStudent } from '../domain/progress/queries.js';
-import { getMonth } from '../domain/time.js';
+import { listRangeMonths } from '../domain/reports/ranges.js';
+import { getDay, listMonthDays } from '../domain/time.js';
 import { collectFromSubjects } from '../subjects.js';
 
 /** Recomputes a progress document's counters from the records. Its other fields are kept. */
@@ -13,27 +16,33 @@ export function rebuildProgress(store, studentId) {
             ...events.map((event) => buildProgressDelta(event.day, { points: event.amount })),
             ...(await collectFromSubjects('listProgressDeltas', transaction, studentId)),
         ];
-        const counters = deltas.reduce(addCounters, { points: 0, totals: {}, days: {} });
+        const counters = sumCounters([{ points: 0, totals: {}, days: {} }, ...deltas]);
         const progress = { ...storedProgress, studentId, ...counters };
         transaction.set('progress', studentId, { ...progress, days: getRetainedDays(progress) });
     });
 }
 
-/** Recomputes every classMonths document of a class from the records. */
-export function rebuildClassMonths(store, classId) {
+/** One month is one transaction, which bounds the memory and the locks however old the class is. */
+export function rebuildClassMonth(store, { classId, month }) {
+    const id = getClassMonthId(classId, month);
+    const monthDays = listMonthDays(month);
+    const parameters = { classId, fromDay: monthDays[0], toDay: monthDays.at(-1) };
     return store.runTransaction(async (transaction) => {
-        const storedMonths = await transaction.query(classMonthsByClass, { classId });
-        const fieldsByMonth = new Map(storedMonths.map(({ month }) => [month, {}]));
-        for (const { day, fields } of await collectFromSubjects(
-            'listClassMonthDeltas',
-            transaction,
-            classId,
-        )) {
-            const month = getMonth(day);
-            fieldsByMonth.set(month, addCounters(fieldsByMonth.get(month), fields));
-        }
-        for (const [month, fields] of fieldsByMonth) {
-            transaction.set('classMonths', getClassMonthId(classId, month), { classId, month, ...fields });
-        }
+        const storedMonth = await transaction.get('classMonths', id);
+        const deltas = await collectFromSubjects('listClassMonthDeltas', transaction, parameters);
+        if (storedMonth || deltas.length > 0)
+            transaction.set('classMonths', id, { classId, month, ...sumCounters(deltas) });
     });
+}
+
+/** Recomputes each stored classMonths document of a class, and any missing one since its creation. */
+export async function rebuildClassMonths(store, classId, now) {
+    const { timezone } = await store.getInstitution();
+    const { createdAt } = await store.get('classes', classId);
+    const storedMonths = await store.query(classMonthsByClass, { classId });
+    const months = listUnique([
+        ...storedMonths.map(({ month }) => month),
+        ...listRangeMonths({ fromDay: getDay(createdAt, timezone), toDay: getDay(now, timezone) }),
+    ]);
+    await runEach(months, (month) => rebuildClassMonth(store, { classId, month }));
 }

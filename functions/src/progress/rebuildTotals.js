@@ -8,9 +8,9 @@ import { rebuildClassMonths, rebuildProgress } from './rebuild.js';
 /** Rebuilds the derived documents of one class and of everyone who was ever on its roster. */
 export const rebuildTotals = defineCallable(
     { schema: rebuildTotalsSchema, roles: ADMIN_ROLES, options: { timeoutSeconds: 540 } },
-    async ({ input, store }) => {
+    async ({ input, store, now }) => {
         const schoolClass = await requireRecord(store, 'classes', input.classId);
-        await rebuildClassMonths(store, schoolClass.id);
+        await rebuildClassMonths(store, schoolClass.id, now);
         await runEach(Object.keys(schoolClass.roster), (studentId) => rebuildProgress(store, studentId));
     },
 );

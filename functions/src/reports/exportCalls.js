@@ -23,8 +23,9 @@ export const countExportRecords = defineCallable(
 
 export const readExportPage = defineCallable(
     { schema: readExportPageSchema, roles: ADMIN_ROLES },
-    async ({ input: { collection, cursor, limit }, store }) => {
-        const { definition, omittedFields = [] } = EXPORTED_COLLECTIONS[collection];
+    async ({ input: { collection, cursor, limit: requestedLimit }, store }) => {
+        const { definition, omittedFields = [], maxPageSize = Infinity } = EXPORTED_COLLECTIONS[collection];
+        const limit = Math.min(requestedLimit, maxPageSize);
         const records = await store.query(definition, {
             institutionId: store.institutionId,
             limit,

@@ -5,7 +5,11 @@ import { runEach } from '../core/runEach.js';
 import { listUnique, splitIntoChunks } from '../domain/arrays.js';
 import { buildProgressDelta } from '../domain/progress/counters.js';
 import { getAssignmentId, getMergePrecedence } from '../domain/tasks/assignments.js';
-import { assignmentsByClass, assignmentsByStudent, tasksByChosenStudent } from '../domain/tasks/queries.js';
+import {
+    assignmentsByClassAndDays,
+    assignmentsByStudent,
+    tasksByChosenStudent,
+} from '../domain/tasks/queries.js';
 import { getTaskCounters, saveAssignments } from './saveAssignments.js';
 
 const MERGE_CHUNK_SIZE = 100;
@@ -15,11 +19,11 @@ export async function listProgressDeltas(reader, studentId) {
     return assignments.map((assignment) => buildProgressDelta(assignment.day, getTaskCounters(assignment)));
 }
 
-export async function listClassMonthDeltas(reader, classId) {
-    const assignments = await reader.query(assignmentsByClass, { classId });
+export async function listClassMonthDeltas(reader, parameters) {
+    const assignments = await reader.query(assignmentsByClassAndDays, parameters);
     return assignments.map((assignment) => {
         const { studentId, day } = assignment;
-        return { day, fields: { students: { [studentId]: { [day]: getTaskCounters(assignment) } } } };
+        return { students: { [studentId]: { [day]: getTaskCounters(assignment) } } };
     });
 }
 

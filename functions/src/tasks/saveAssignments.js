@@ -1,12 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '../domain/arrays.js';
-import { addCounters } from '../domain/progress/counters.js';
+import { sumCounters } from '../domain/progress/counters.js';
 import { addClassMonthCounters, addProgress, getPointsEventId, setPointsEvent } from '../progress/ledger.js';
 
 const isApproved = (assignment) => assignment?.status === 'approved';
 const earnsPoints = (assignment) => isApproved(assignment) && assignment.points > 0;
 const getEventKey = ({ studentId, taskId }) => ({ studentId, reason: 'task', refId: taskId });
-const sumCounters = (counterList) => counterList.reduce(addCounters, {});
 
 /** What one assignment adds to the totals of its `day`. A `sign` of -1 subtracts it. */
 export function getTaskCounters(assignment, sign = 1) {

@@ -84,7 +84,7 @@ describe.each([1, 2])('after random history %i', (seed) => {
     test('rebuilt totals equal the running ones', async () => {
         const runningCounters = await readCounters();
         await rebuildProgress(school.store, studentId);
-        await rebuildClassMonths(school.store, classroom.classId);
+        await rebuildClassMonths(school.store, classroom.classId, school.now);
         expect(await readCounters()).toEqual(runningCounters);
     });
 

@@ -28,3 +28,16 @@ test('does not export another institution’s invites', async () => {
     const page = await callAsAdmin(await createSchool(), 'readExportPage', { collection: 'invites' });
     expect(page).toEqual({ records: [], nextCursor: null });
 });
+
+test('a collection of large documents is exported whole, in small pages', async () => {
+    const school = await createSchool();
+    const records = Array.from({ length: 30 }, (_, index) => ({ id: `student-${index}`, points: index }));
+    await school.writeRecords('progress', records);
+    const readPage = (cursor) => callAsAdmin(school, 'readExportPage', { collection: 'progress', cursor });
+
+    const firstPage = await readPage(null);
+    const secondPage = await readPage(firstPage.nextCursor);
+
+    expect([firstPage, secondPage].map((page) => page.records.length)).toEqual([25, 5]);
+    expect(secondPage.nextCursor).toBeNull();
+});

@@ -46,7 +46,7 @@ async function readTotals() {
 
 async function expectRebuiltTotalsToMatch() {
     const runningTotals = await readTotals();
-    await rebuildClassMonths(school.store, classId);
+    await rebuildClassMonths(school.store, classId, school.now);
     for (const studentId of [maryam, bilal, yusuf]) await rebuildProgress(school.store, studentId);
     expect(runningTotals).not.toEqual({});
     expect(await readTotals()).toEqual(runningTotals);

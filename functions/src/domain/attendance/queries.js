@@ -1,4 +1,4 @@
-import { defineQuery, defineStaffQuery } from '../queryDefinition.js';
+import { defineClassDaysQuery, defineQuery, defineStaffQuery } from '../queryDefinition.js';
 
 // The rules cannot tie a mark's classId to its session, so every mark query filters by both.
 const SESSION_FILTERS = [
@@ -25,12 +25,9 @@ export const attendanceByStudentAndPeriod = defineQuery({
     where: [STUDENT_FILTER, ['day', '>=', 'fromDay'], ['day', '<=', 'toDay']],
 });
 
-export const attendanceByClass = defineQuery({
-    collection: 'attendance',
-    where: [['classId', '==', 'classId']],
-});
+export const attendanceByClassAndDays = defineClassDaysQuery('attendance');
 
-export const sessionsByClass = defineQuery({ collection: 'sessions', where: [['classId', '==', 'classId']] });
+export const sessionsByClassAndDays = defineClassDaysQuery('sessions');
 
 export const sessionsStartedSince = defineStaffQuery({
     collection: 'sessions',

@@ -1,4 +1,4 @@
-import { defineQuery } from '../queryDefinition.js';
+import { defineClassDaysQuery, defineQuery } from '../queryDefinition.js';
 
 const STUDENT_FILTER = ['studentId', '==', 'studentId'];
 const STUDENTS_FILTER = ['studentId', 'in', 'studentIds'];
@@ -21,7 +21,7 @@ export const summariesByStudents = defineQuery({
 
 export const hearingsByStudent = defineQuery({ collection: 'hearings', where: [STUDENT_FILTER] });
 
-export const hearingsByClass = defineQuery({ collection: 'hearings', where: [['classId', '==', 'classId']] });
+export const hearingsByClassAndDays = defineClassDaysQuery('hearings');
 
 export const hearingsByStudentAndSurahs = defineQuery({
     collection: 'hearings',

@@ -2,7 +2,7 @@
 import { groupBy } from '../arrays.js';
 import { getAttendanceRate } from '../attendance/statuses.js';
 import { getDay, getMonth, HOUR_MS, listMonthDays } from '../time.js';
-import { addCounters } from './counters.js';
+import { sumCounters } from './counters.js';
 import { countCurrentStreak, countLongestStreak, getRetainedDays } from './days.js';
 
 const STREAK_TARGET = 7;
@@ -34,8 +34,8 @@ function listVerseMilestones(milestoneCount) {
 
 function sumCountersByMonth(progress) {
     const entriesByMonth = groupBy(Object.entries(getRetainedDays(progress)), ([day]) => getMonth(day));
-    const sumCounters = (entries) => entries.map(([, counters]) => counters).reduce(addCounters, {});
-    return new Map([...entriesByMonth].map(([month, entries]) => [month, sumCounters(entries)]));
+    const sumEntries = (entries) => sumCounters(entries.map(([, counters]) => counters));
+    return new Map([...entriesByMonth].map(([month, entries]) => [month, sumEntries(entries)]));
 }
 
 export function listMonthsWithAbsences(progress) {

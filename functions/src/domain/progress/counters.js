@@ -1,15 +1,15 @@
-/**
- * Adds `delta` to `target` and returns the result. Numbers are summed, objects are merged recursively,
- * and any other value replaces the old one.
- */
-export function addCounters(target, delta) {
-    const result = { ...target };
+function accumulateCounters(totals, delta) {
     for (const [key, value] of Object.entries(delta)) {
-        if (typeof value === 'number') result[key] = (result[key] ?? 0) + value;
-        else if (isCounterGroup(value)) result[key] = addCounters(result[key], value);
-        else result[key] = value;
+        if (typeof value === 'number') totals[key] = (totals[key] ?? 0) + value;
+        else if (isCounterGroup(value)) totals[key] = accumulateCounters(totals[key] ?? {}, value);
+        else totals[key] = value;
     }
-    return result;
+    return totals;
+}
+
+/** Numbers are summed, objects are merged recursively, and any other value replaces an earlier one. */
+export function sumCounters(counterList) {
+    return counterList.reduce(accumulateCounters, {});
 }
 
 export function isCounterGroup(value) {

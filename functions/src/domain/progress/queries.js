@@ -16,10 +16,11 @@ export const latestPointsEvents = defineQuery({
     limit: 20,
 });
 
+// A document holds over a year of days, and takes about 1 MB of memory once it is decoded.
 export const progressPage = defineQuery({
     collection: 'progress',
     orderBy: [['__name__', 'asc']],
-    limit: 200,
+    limit: 20,
 });
 
 export const classMonthsByClass = defineQuery({

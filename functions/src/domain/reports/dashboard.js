@@ -1,7 +1,7 @@
 import { groupBy, indexById, listUnique } from '../arrays.js';
 import { listEnrolledStudentIds } from '../attendance/session.js';
 import { countStatuses, getAttendanceRate } from '../attendance/statuses.js';
-import { addCounters } from '../progress/counters.js';
+import { sumCounters } from '../progress/counters.js';
 import { compareByName } from '../text.js';
 import { addDays, getWeekday, listDays, MINUTE_MS, toTimestamp } from '../time.js';
 import { listAttendanceRecords } from './classMonths.js';
@@ -44,7 +44,7 @@ export function summarizeAttendance({ classes, sessions, today }) {
         todayCounts: countSessionStatuses(todaySessions),
         absentees: listAbsentees(todaySessions, classes),
         trend: trendDays.map(({ day, counts }) => ({ day, rate: getAttendanceRate(counts) })),
-        trendRate: getAttendanceRate(trendDays.map(({ counts }) => counts).reduce(addCounters, {})),
+        trendRate: getAttendanceRate(sumCounters(trendDays.map(({ counts }) => counts))),
     };
 }
 

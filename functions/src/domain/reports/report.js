@@ -1,6 +1,6 @@
 import { groupBy, indexById } from '../arrays.js';
 import { listEnrolledStudentIds } from '../attendance/session.js';
-import { addCounters } from '../progress/counters.js';
+import { sumCounters } from '../progress/counters.js';
 import { compareByName } from '../text.js';
 import { getDayEnd, getDayStart, getMonth } from '../time.js';
 import { listClosedSessions, listDailyCounters } from './classMonths.js';
@@ -21,8 +21,8 @@ export function getCompletionRate({ tasksAssigned, tasksApproved }) {
     return tasksAssigned === 0 ? null : tasksApproved / tasksAssigned;
 }
 
-function sumCounters(rows) {
-    return rows.map((row) => row.counters).reduce(addCounters, ZERO_COUNTERS);
+function sumRowCounters(rows) {
+    return sumCounters([ZERO_COUNTERS, ...rows.map((row) => row.counters)]);
 }
 
 function incrementCounter(countersByKey, key, counterName, amount) {
@@ -78,7 +78,7 @@ function listStudentRows(enrolments) {
             name: rows[0].name,
             classNames: rows.map((row) => row.className),
             hasLeft: rows.every((row) => row.hasLeft),
-            counters: sumCounters(rows),
+            counters: sumRowCounters(rows),
         }))
         .sort(compareByName);
 }
@@ -88,7 +88,7 @@ function listClassRows(enrolments) {
         id,
         name: rows[0].className,
         studentCount: rows.length,
-        counters: sumCounters(rows),
+        counters: sumRowCounters(rows),
     }));
 }
 
@@ -112,14 +112,14 @@ export function buildReport({ classes, classMonths: allClassMonths, range, timez
     const dayRows = [...countersByDay.keys()].sort().map((id) => ({ id, counters: countersByDay.get(id) }));
     const monthRows = [...groupBy(dayRows, (row) => getMonth(row.id))].map(([id, rows]) => ({
         id,
-        counters: sumCounters(rows),
+        counters: sumRowCounters(rows),
     }));
     return {
         range,
         classes,
         sessions,
         enrolments,
-        totals: sumCounters(dayRows),
+        totals: sumRowCounters(dayRows),
         rows: {
             day: dayRows,
             month: monthRows,

@@ -1,4 +1,4 @@
-import { defineQuery, defineStaffQuery } from '../queryDefinition.js';
+import { defineClassDaysQuery, defineQuery, defineStaffQuery } from '../queryDefinition.js';
 
 const CLASS_FILTER = ['classId', '==', 'classId'];
 const STUDENT_FILTER = ['studentId', '==', 'studentId'];
@@ -59,7 +59,7 @@ export const assignmentsBySeriesAndStatuses = defineQuery({
     where: [SERIES_FILTER, STATUSES_FILTER],
 });
 
-export const assignmentsByClass = defineQuery({ collection: 'assignments', where: [CLASS_FILTER] });
+export const assignmentsByClassAndDays = defineClassDaysQuery('assignments');
 
 export const assignmentsByStudent = defineQuery({
     collection: 'assignments',
