@@ -8,6 +8,8 @@ import { expect, test } from './fixtures.js';
 
 const PASSES = [
     { language: 'en', colorScheme: 'light', viewport: { width: 360, height: 640 } },
+    { language: 'en', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+    { language: 'ar', colorScheme: 'light', viewport: { width: 360, height: 640 } },
     { language: 'ar', colorScheme: 'dark', viewport: { width: 1280, height: 800 } },
 ];
 const FAILING_IMPACTS = ['serious', 'critical'];
