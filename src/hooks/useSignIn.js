@@ -21,9 +21,11 @@ export function useSignIn() {
 
     /** Resolves to false if the link was sent to another address. */
     async function completeSignIn(email, link) {
+        if (!(await auth.isSignInLink(link))) {
+            setUnconfirmedLink(null);
+            throw createAppError('link is not a sign-in link', 'auth.errors.linkGarbled');
+        }
         try {
-            if (!(await auth.isSignInLink(link)))
-                throw createAppError('link is not a sign-in link', 'auth.errors.linkGarbled');
             await auth.signInWithLink(email, link);
             return true;
         } catch (error) {

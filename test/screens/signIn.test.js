@@ -39,6 +39,17 @@ test('a link from another device asks for its address while Firebase Auth is sti
     expect(screen.getByText('Confirm your e-mail address')).toBeOnTheScreen();
 });
 
+test('a garbled link from another device returns to the form that sends one', async () => {
+    const services = await renderSignIn();
+    services.auth.isSignInLink.mockResolvedValue(false);
+    await openLink(services);
+    fireEvent.changeText(screen.getByLabelText('E-mail address'), 'amina@example.com');
+    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    await flushUpdates();
+    expect(screen.getByText(/isn’t a complete sign-in link/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send me a sign-in link' })).toBeOnTheScreen();
+});
+
 test('a mistyped address is explained and not sent', async () => {
     const { auth } = await renderSignIn();
     await requestLink('amina@example');
