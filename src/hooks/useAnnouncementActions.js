@@ -8,7 +8,7 @@ import { useAction } from './useAction';
 import { useIdempotentRequest } from './useIdempotentRequest';
 
 /** An action that takes { title, body, classId }. It edits `announcementId`, or publishes if there is none. */
-export function useSaveAnnouncement(announcementId) {
+export function useSaveAnnouncement(announcementId, recordKey) {
     const { backend } = useServices();
     const { institutionId, userId } = useViewer();
     const runRequest = useIdempotentRequest('announcements');
@@ -37,7 +37,7 @@ export function useSaveAnnouncement(announcementId) {
     }
 
     async function publishAnnouncement(fields) {
-        const isPublished = await runRequest(fields, (id) => publishWithId(id, fields));
+        const isPublished = await runRequest(fields, (id) => publishWithId(id, fields), recordKey);
         if (!isPublished) await publishAnnouncement(fields);
     }
 

@@ -3,7 +3,7 @@ import { useViewer } from '../context/ViewerContext';
 import { useIdempotentRequest } from './useIdempotentRequest';
 
 /** Online writes to a document with `createdBy` and `createdAt`. Without `existingId`, saving creates one. */
-export function useAuthoredDocument(collection, existingId) {
+export function useAuthoredDocument(collection, existingId, recordKey) {
     const { backend } = useServices();
     const { institutionId, userId } = useViewer();
     const runRequest = useIdempotentRequest(collection);
@@ -21,7 +21,7 @@ export function useAuthoredDocument(collection, existingId) {
     /** Resolves to the document's id. Pass `formValues` if `fields` also depend on the time. */
     function saveDocument(fields, formValues = fields) {
         if (existingId) return writeDocument(existingId, fields);
-        return runRequest(formValues, (id) => writeDocument(id, fields));
+        return runRequest(formValues, (id) => writeDocument(id, fields), recordKey);
     }
 
     return { saveDocument, deleteDocument: () => commitWrite({ operation: 'delete', id: existingId }) };

@@ -2,10 +2,14 @@ import { useEffect, useState } from 'react';
 import { useDeviceRecord } from './useDeviceRecord';
 import { useSchemaForm } from './useSchemaForm';
 
-/** A useSchemaForm form whose values stay on the device under `draftName` until `clearDraft` is called. */
+/**
+ * A useSchemaForm form whose values stay on the device under `draftName` until `clearDraft` is called.
+ * Its `recordKey`, for useIdempotentRequest, changes when the draft is discarded.
+ */
 export function useDraftForm(draftName, schema, defaultValues) {
     const [draft, setDraft] = useDeviceRecord(draftName);
     const [isRestored, setIsRestored] = useState(draft !== undefined);
+    const [discardCount, setDiscardCount] = useState(0);
     const form = useSchemaForm(schema, { ...defaultValues, ...draft });
     const { getValues, subscribe } = form;
 
@@ -26,7 +30,8 @@ export function useDraftForm(draftName, schema, defaultValues) {
         form.reset(defaultValues);
         clearDraft();
         setIsRestored(false);
+        setDiscardCount(discardCount + 1);
     }
 
-    return { form, isRestored, clearDraft, discardDraft };
+    return { form, isRestored, recordKey: discardCount, clearDraft, discardDraft };
 }

@@ -87,8 +87,10 @@ describe('a hearing', () => {
     test('is kept if the requestId is reused for another student', async () => {
         const [otherId] = await school.addStudents(classroom.classId, [{ name: 'Idris Noor' }]);
         await recordHearing(classroom, { requestId, studentId, passages });
-        await recordHearing(classroom, { requestId, studentId: otherId, passages });
-        expect([await school.getPoints(studentId), await school.getPoints(otherId)]).toEqual([8, 8]);
+        await expect(
+            recordHearing(classroom, { requestId, studentId: otherId, passages }),
+        ).rejects.toMatchObject({ code: 'failed-precondition' });
+        expect(await school.getPoints(studentId)).toBe(8);
     });
 });
 

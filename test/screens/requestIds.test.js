@@ -1,7 +1,8 @@
 import { HOUR_MS } from '@rehal/functions/domain/time';
 import { screen } from '@testing-library/react-native';
-import { pressButton, typeText } from './support/interactions';
-import { NOW } from './support/records';
+import { pressButton, pressByRole, typeText } from './support/interactions';
+import { MULK_RECORDS } from './support/memorisationRecords';
+import { NOW, STUDENT_ID } from './support/records';
 import { renderApp } from './support/renderApp';
 
 const failCall = () => Promise.reject({ code: 'functions/internal' });
@@ -21,15 +22,42 @@ test('a retry after a restart keeps its requestId', async () => {
     expect(await saveStudentOnce('Idris Noor')).toBe(firstId);
 });
 
-test('a form keeps its requestId when it is edited after a failure', async () => {
-    const calls = { saveStudent: failCall };
-    const { backend } = await renderApp({ userId: 'admin', path: 'edit-student', calls });
-    for (const name of ['Idris Nor', 'Idris Noor']) {
-        await typeText('Full name', name);
+describe('after a failure', () => {
+    const listRequestIds = ({ backend }) => backend.call.mock.calls.map(([, input]) => input.requestId);
+
+    test.each([
+        ['Guardian’s name (optional)', 1],
+        ['Full name', 2],
+    ])('changing a new student’s "%s" uses %i requestId in all', async (label, expectedCount) => {
+        const app = await renderApp({
+            userId: 'admin',
+            path: 'edit-student',
+            calls: { saveStudent: failCall },
+        });
+        await typeText('Full name', 'Idris Noor');
         await pressButton('Save student');
-    }
-    const [firstInput, secondInput] = backend.call.mock.calls.map(([, input]) => input);
-    expect(secondInput).toMatchObject({ name: 'Idris Noor', requestId: firstInput.requestId });
+        await typeText(label, 'Aisha Noor');
+        await pressButton('Save student');
+        expect(listRequestIds(app)).toHaveLength(2);
+        expect(new Set(listRequestIds(app)).size).toBe(expectedCount);
+    });
+
+    test.each([
+        ['Weak', 1],
+        ['Sabqi', 2],
+    ])('changing a hearing to "%s" uses %i requestId in all', async (optionLabel, expectedCount) => {
+        const app = await renderApp({
+            userId: 'teacher',
+            path: `review/pupils/${STUDENT_ID}/hear`,
+            records: MULK_RECORDS,
+            calls: { recordHearing: failCall },
+        });
+        await pressButton(/^(Record|Verify)/);
+        await pressByRole('radio', optionLabel);
+        await pressButton(/^(Record|Verify)/);
+        expect(listRequestIds(app)).toHaveLength(2);
+        expect(new Set(listRequestIds(app)).size).toBe(expectedCount);
+    });
 });
 
 test('other input in another form gets a new requestId', async () => {

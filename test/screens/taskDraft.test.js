@@ -5,7 +5,7 @@ import { renderApp } from './support/renderApp';
 
 async function restartApp(path = 'edit-task') {
     screen.unmount();
-    await renderApp({ userId: 'teacher', path });
+    return renderApp({ userId: 'teacher', path });
 }
 
 beforeEach(async () => {
@@ -30,4 +30,17 @@ test.each(['Assign task', 'Discard'])('a draft is gone after "%s"', async (label
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
     expect(screen.queryByText('This is your unsaved draft.')).toBeNull();
+});
+
+test('a task written after Discard does not overwrite one whose response was lost', async () => {
+    const { backend } = await restartApp();
+    backend.commit.mockRejectedValueOnce({ code: 'unavailable' });
+    await pressButton('Assign task');
+
+    await pressButton('Discard');
+    await typeText('Title', 'Learn the adhan');
+    await pressButton('Assign task');
+
+    const [firstWrite, secondWrite] = backend.commit.mock.calls.flatMap(([, writes]) => writes);
+    expect(secondWrite.id).not.toBe(firstWrite.id);
 });

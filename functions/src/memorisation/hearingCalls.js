@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { defineCallable } from '../core/defineFunction.js';
-import { createDocumentId, deriveId } from '../core/ids.js';
+import { createPreconditionError } from '../core/errors.js';
+import { createDocumentId } from '../core/ids.js';
 import { listUnique } from '../domain/arrays.js';
 import {
     buildGradedFields,
@@ -68,17 +69,25 @@ function isRedundantReview({ kind, award, verdict, comment }) {
     return kind === 'review' && award.verseCount === 0 && verdict.returnedVerses.length === 0 && !comment;
 }
 
+/** What the teacher entered. The returned verses follow from the passages and the verified ones. */
+function pickEnteredValues({ studentId, kind, grade, passages, stumbles, comment, verdict }) {
+    return { studentId, kind, grade, passages, stumbles, comment, verifiedVerses: verdict?.verifiedVerses };
+}
+
+/** Resolves to null, and writes nothing, if an earlier attempt stored other values under `id`. */
 async function addHearing(transaction, { id, fields, input, membership, now }) {
     const student = await requireActivePupil(transaction, membership, input.studentId);
     const storedHearing = await transaction.get('hearings', id);
-    if (storedHearing) return toResponse(storedHearing);
+    if (storedHearing) {
+        const isUnchanged = isDeepStrictEqual(pickEnteredValues(storedHearing), pickEnteredValues(fields));
+        return isUnchanged ? toResponse(storedHearing) : null;
+    }
 
     let summary = await loadSummary(transaction, student.id);
     const { hearing, verseProgressRecords } = await resolveHearing(transaction, {
         ...fields,
         ...(await getEventTime(transaction, summary, now)),
         id,
-        studentId: student.id,
         classId: chooseClassId(student, membership, input.classId),
         surahs: listUnique(fields.passages.map(({ surah }) => surah)),
         heardBy: membership.userId,
@@ -94,30 +103,25 @@ async function addHearing(transaction, { id, fields, input, membership, now }) {
     return toResponse(hearing);
 }
 
-/** What the teacher entered. The returned verses follow from the passages and the verified ones. */
-function pickEnteredValues({ kind, grade, passages, stumbles, comment, verdict }) {
-    return { kind, grade, passages, stumbles, comment, verifiedVerses: verdict?.verifiedVerses };
-}
-
 /** `buildFields` turns the call's input into the hearing's { kind, grade, passages, stumbles, verdict }. */
 function defineHearingCallable(schema, buildFields) {
     return defineCallable({ schema, roles: STAFF_ROLES }, async ({ input, membership, store, now }) => {
-        const { studentId } = input;
-        const id = deriveId(studentId, createDocumentId(membership.userId, input.requestId));
-        const fields = { ...buildFields(input), comment: input.comment ?? '' };
-        const earlierAttempt = await store.get('hearings', id);
-        const isEditedRetry =
-            earlierAttempt &&
-            !isDeepStrictEqual(pickEnteredValues(earlierAttempt), pickEnteredValues(fields));
-        // A transaction cannot read its own writes, so replacing a hearing takes two.
-        if (isEditedRetry) {
-            await store.runTransaction((transaction) =>
-                reverseHearing(transaction, { membership, studentId, hearingId: id, now }),
+        const id = createDocumentId(membership.userId, input.requestId);
+        const fields = { ...buildFields(input), studentId: input.studentId, comment: input.comment ?? '' };
+        const saveHearing = () =>
+            store.runTransaction((transaction) =>
+                addHearing(transaction, { id, fields, input, membership, now }),
             );
-        }
-        return store.runTransaction((transaction) =>
-            addHearing(transaction, { id, fields, input, membership, now }),
+
+        const response = await saveHearing();
+        if (response) return response;
+        // A transaction cannot read its own writes, so the earlier attempt is reversed in another.
+        await store.runTransaction((transaction) =>
+            reverseHearing(transaction, { membership, studentId: input.studentId, hearingId: id, now }),
         );
+        const secondResponse = await saveHearing();
+        if (!secondResponse) throw createPreconditionError(`hearingId "${id}" belongs to another request`);
+        return secondResponse;
     });
 }
 

@@ -46,7 +46,7 @@ function AnnouncementForm({ mode, announcement, classes, onSaved }) {
         audience: announcement ? getAnnouncementAudience(announcement) : (defaultOption?.value ?? null),
     });
     const { form } = draft;
-    const saving = useSaveAnnouncement(announcement?.id);
+    const saving = useSaveAnnouncement(announcement?.id, draft.recordKey);
 
     function closeEditor() {
         draft.clearDraft();

@@ -38,7 +38,7 @@ function PathForm({ title, draftName, pathId, sourcePath, onSaved }) {
     });
     const { form } = draft;
     const steps = useFieldArray({ control: form.control, name: 'steps', keyName: 'fieldKey' });
-    const saving = useAction(useAuthoredDocument('paths', pathId).saveDocument);
+    const saving = useAction(useAuthoredDocument('paths', pathId, draft.recordKey).saveDocument);
 
     function removeStep(index) {
         const step = form.getValues(`steps.${index}`);

@@ -28,7 +28,7 @@ function TaskForm({ title, draftName, initialValues, context, onSaved }) {
     const { storedTask, classes } = context;
     const draft = useDraftForm(draftName, createTaskFormSchema(context), initialValues);
     const { form } = draft;
-    const saving = useAction(useAuthoredDocument('tasks', storedTask?.id).saveDocument);
+    const saving = useAction(useAuthoredDocument('tasks', storedTask?.id, draft.recordKey).saveDocument);
 
     async function saveTask(values) {
         if (!(await saving.run(toTaskFields(values, context), values))) return;
