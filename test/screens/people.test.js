@@ -259,3 +259,10 @@ test('Recount totals resumes at the class that failed', async () => {
         'class-b',
     ]);
 });
+
+test('Recount totals continues a class from its cursor', async () => {
+    const rebuildTotals = jest.fn(({ cursor }) => ({ nextCursor: cursor ? null : 'bilal' }));
+    await renderApp({ userId: 'admin', path: 'institution-settings', calls: { rebuildTotals } });
+    await pressByRole('button', 'Recount totals');
+    expect(rebuildTotals.mock.calls.map(([input]) => input.cursor)).toEqual([undefined, 'bilal']);
+});

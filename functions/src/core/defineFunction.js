@@ -9,6 +9,12 @@ import { createArgumentError } from './errors.js';
 import { requireMembership } from './guards.js';
 import { openStore } from './store.js';
 
+/** For work that grows with a student's or a class's history. The default is 60 seconds and 256 MiB. */
+export const LONG_CALL_OPTIONS = { timeoutSeconds: 540, memory: '512MiB' };
+
+/** One run serves every institution, so it gets the longest timeout that a schedule may have. */
+export const SCHEDULE_OPTIONS = { timeoutSeconds: 1800, memory: '512MiB' };
+
 const institutionInputSchema = z.object({ institutionId: idSchema });
 
 function parseInput(schema, data) {
@@ -72,6 +78,6 @@ export function defineWriteTrigger(collection, handler) {
 /** `handler` receives { now }, and must be safe to run more often than `schedule`. */
 export function defineSchedule(schedule, handler) {
     const execute = (now) => handler({ now });
-    const job = onSchedule({ schedule, timeoutSeconds: 540 }, () => execute(Date.now()));
+    const job = onSchedule({ schedule, ...SCHEDULE_OPTIONS }, () => execute(Date.now()));
     return Object.assign(job, { kind: 'schedule', execute });
 }

@@ -124,6 +124,11 @@ export function openStore(institutionId) {
             readDocuments: (refs) => getDatabase().getAll(...refs),
             readQuery: (query) => query.get(),
         }),
+        /** Like `query`, with only `id` and `fieldNames` in each record. It saves memory, not reads. */
+        async queryFields(definition, parameters, fieldNames) {
+            const query = buildQuery(institutionId, definition, parameters).select(...fieldNames);
+            return (await query.get()).docs.map(toRecord);
+        },
         runTransaction: (callback) => runTransaction(institutionId, callback),
     };
 }

@@ -70,9 +70,9 @@ export const stopEnrolment = defineCallable(
     },
 );
 
-async function requirePathAccess(transaction, membership, pathId) {
+async function requirePathAccess(store, membership, pathId) {
     if (membership.role === 'admin') return;
-    const enrolments = await transaction.query(enrolmentsByPath.forInstitution, { pathId });
+    const enrolments = await store.queryFields(enrolmentsByPath.forInstitution, { pathId }, ['classId']);
     if (!enrolments.some(({ classId }) => canManageClass(membership, classId)))
         throw createPermissionError(`userId "${membership.userId}" teaches nobody on pathId "${pathId}"`);
 }
@@ -82,7 +82,7 @@ export const takeOverPath = defineCallable(
     { schema: takeOverPathSchema, roles: STAFF_ROLES },
     ({ input: { pathId }, membership, store }) =>
         store.runTransaction(async (transaction) => {
-            await requirePathAccess(transaction, membership, pathId);
+            await requirePathAccess(store, membership, pathId);
             const { createdBy } = await requireRecord(transaction, 'paths', pathId);
             if (createdBy === membership.userId) return;
             const author = await transaction.get('memberships', createdBy);

@@ -1,4 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
+import { runEach } from '../core/runEach.js';
+import { listIds, splitIntoChunks } from '../domain/arrays.js';
 import { listUnreleasedSteps, toStepOutline } from '../domain/paths/enrolments.js';
 import { enrolmentsByStudent } from '../domain/paths/queries.js';
 import { isValidPath } from '../domain/paths/schemas.js';
@@ -8,6 +10,10 @@ import { loadClock } from '../tasks/loadClock.js';
 import { saveAssignments } from '../tasks/saveAssignments.js';
 import { loadStepAssignments, releaseStep, withdrawSteps } from './steps.js';
 
+// A whole school on one path would pass Firestore's limit of 10 MiB for a commit.
+const ENROLMENTS_PER_TRANSACTION = 50;
+
+const isActive = (enrolment) => enrolment?.status === 'active';
 const listUnapproved = (steps) => steps.filter((step) => !step.isApproved);
 
 function applyReviews(steps, reviewedAssignments) {
@@ -73,18 +79,24 @@ export async function syncEnrolment(transaction, { enrolment, reviewedAssignment
     return changes;
 }
 
+async function syncEnrolmentChunk(transaction, enrolmentIds, clock) {
+    const enrolments = await transaction.getMany('pathEnrolments', enrolmentIds);
+    const changes = [];
+    for (const enrolment of enrolments.filter(isActive)) {
+        changes.push(...(await syncEnrolment(transaction, { enrolment, clock })));
+    }
+    saveAssignments(transaction, changes);
+}
+
 /** Syncs the active enrolments that a query matches, after their path or their class has changed. */
 export async function syncActiveEnrolments(store, { definition, parameters, now }) {
     const clock = await loadClock(store, now);
     if (!clock) return;
-    await store.runTransaction(async (transaction) => {
-        const enrolments = await transaction.query(definition, parameters);
-        const changes = [];
-        for (const enrolment of enrolments.filter(({ status }) => status === 'active')) {
-            changes.push(...(await syncEnrolment(transaction, { enrolment, clock })));
-        }
-        saveAssignments(transaction, changes);
-    });
+    const enrolments = await store.queryFields(definition, parameters, ['status']);
+    const idChunks = splitIntoChunks(listIds(enrolments.filter(isActive)), ENROLMENTS_PER_TRANSACTION);
+    await runEach(idChunks, (enrolmentIds) =>
+        store.runTransaction((transaction) => syncEnrolmentChunk(transaction, enrolmentIds, clock)),
+    );
 }
 
 export function syncStudentEnrolments(store, { studentId, now }) {

@@ -1,4 +1,4 @@
-import { defineCallable } from '../core/defineFunction.js';
+import { defineCallable, LONG_CALL_OPTIONS } from '../core/defineFunction.js';
 import { requireMembership } from '../core/guards.js';
 import { ADMIN_ROLES } from '../domain/people/access.js';
 import { cleanUpStudents } from './studentCleanup.js';
@@ -18,8 +18,7 @@ export function defineAdminCall(schema, handler) {
 
 /** As defineAdminCall, but `handler` resolves to the ids of the students whose lifecycle hooks must then run. */
 export function defineRemovalCall(schema, handler) {
-    const options = { timeoutSeconds: 540 };
-    return defineCallable({ schema, roles: ADMIN_ROLES, options }, async (context) => {
+    return defineCallable({ schema, roles: ADMIN_ROLES, options: LONG_CALL_OPTIONS }, async (context) => {
         const studentIds = await runAdminTransaction(context, handler);
         await cleanUpStudents(context.store, studentIds, context.now);
     });

@@ -4,9 +4,9 @@ import { runEach } from '../core/runEach.js';
 import { openStore, queryAllInstitutions } from '../core/store.js';
 import { listUnique } from '../domain/arrays.js';
 import { studentsByMergeTarget, studentsNeedingCleanup } from '../domain/people/queries.js';
-import { classMonthsByClass } from '../domain/progress/queries.js';
+import { getClassMonthId } from '../domain/progress/counters.js';
 import { getDay, getMonth } from '../domain/time.js';
-import { rebuildClassMonth, rebuildProgress } from '../progress/rebuild.js';
+import { listStoredMonths, rebuildClassMonth, rebuildProgress } from '../progress/rebuild.js';
 import { collectFromSubjects } from '../subjects.js';
 import { savePeople } from './savePeople.js';
 
@@ -21,6 +21,15 @@ async function loadFirstDuplicateMonth(store, targetId) {
     return getMonth(getDay(Math.min(...duplicates.map(({ createdAt }) => createdAt)), timezone));
 }
 
+async function rebuildAffectedMonths(store, { classId, sourceId, firstMonth }) {
+    await runEach(await listStoredMonths(store, classId), async (month) => {
+        const isAffected =
+            month >= firstMonth ||
+            hasStudent(await store.get('classMonths', getClassMonthId(classId, month)), sourceId);
+        if (isAffected) await rebuildClassMonth(store, { classId, month });
+    });
+}
+
 async function moveRecords(store, { sourceId, targetId, now }) {
     await collectFromSubjects('mergeStudent', store, { sourceId, targetId, now });
     const { enrolments } = await store.get('students', targetId);
@@ -28,11 +37,7 @@ async function moveRecords(store, { sourceId, targetId, now }) {
     await runEach([sourceId, targetId], (studentId) => rebuildProgress(store, studentId));
 
     const firstMonth = await loadFirstDuplicateMonth(store, targetId);
-    const isAffected = (classMonth) => classMonth.month >= firstMonth || hasStudent(classMonth, sourceId);
-    await runEach(classIds, async (classId) => {
-        const classMonths = await store.query(classMonthsByClass, { classId });
-        await runEach(classMonths.filter(isAffected), (classMonth) => rebuildClassMonth(store, classMonth));
-    });
+    await runEach(classIds, (classId) => rebuildAffectedMonths(store, { classId, sourceId, firstMonth }));
 }
 
 async function cleanUpStudent(store, student, now) {

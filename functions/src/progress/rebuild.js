@@ -35,13 +35,16 @@ export function rebuildClassMonth(store, { classId, month }) {
     });
 }
 
+export async function listStoredMonths(store, classId) {
+    return (await store.queryFields(classMonthsByClass, { classId }, ['month'])).map(({ month }) => month);
+}
+
 /** Recomputes each stored classMonths document of a class, and any missing one since its creation. */
 export async function rebuildClassMonths(store, classId, now) {
     const { timezone } = await store.getInstitution();
     const { createdAt } = await store.get('classes', classId);
-    const storedMonths = await store.query(classMonthsByClass, { classId });
     const months = listUnique([
-        ...storedMonths.map(({ month }) => month),
+        ...(await listStoredMonths(store, classId)),
         ...listRangeMonths({ fromDay: getDay(createdAt, timezone), toDay: getDay(now, timezone) }),
     ]);
     await runEach(months, (month) => rebuildClassMonth(store, { classId, month }));

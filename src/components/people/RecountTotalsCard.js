@@ -10,19 +10,25 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import ErrorNotice from '../common/ErrorNotice';
 
-const CLASS_TIMEOUT_MS = 540_000;
+const CALL_TIMEOUT_MS = 540_000;
 
 export default function RecountTotalsCard() {
     const { t } = useTranslation();
     const classes = useClasses({ includesArchived: true }).data ?? [];
-    const rebuilding = useCall('rebuildTotals', { timeoutMs: CLASS_TIMEOUT_MS });
+    const rebuilding = useCall('rebuildTotals', { timeoutMs: CALL_TIMEOUT_MS });
     // Kept after a failure, so that the next press resumes at the class that failed.
     const [classIndex, setClassIndex] = useState(0);
+
+    /** Resolves to whether it succeeded. */
+    async function recountClass(classId, cursor) {
+        const response = await rebuilding.run({ classId, cursor });
+        return response?.nextCursor ? recountClass(classId, response.nextCursor) : Boolean(response);
+    }
 
     const recount = useAction(async () => {
         for (let index = classIndex; index < classes.length; index += 1) {
             setClassIndex(index);
-            if (!(await rebuilding.run({ classId: classes[index].id }))) return;
+            if (!(await recountClass(classes[index].id))) return;
         }
         setClassIndex(0);
         showToast(t('people.recount.done'));

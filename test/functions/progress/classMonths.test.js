@@ -31,6 +31,17 @@ describe('rebuildTotals', () => {
         expect(await getClassMonth('2026-02')).toEqual(expectedMonth);
     });
 
+    test('reaches every student of a long roster through its cursor', async () => {
+        const entries = Array.from({ length: 44 }, (_, index) => ({ name: `Student ${index}` }));
+        const studentIds = [studentId, ...(await school.addStudents(classId, entries))];
+
+        const { nextCursor } = await callAsAdmin(school, 'rebuildTotals', { classId });
+        const lastResponse = await callAsAdmin(school, 'rebuildTotals', { classId, cursor: nextCursor });
+
+        expect([nextCursor, lastResponse.nextCursor]).toEqual([expect.any(String), null]);
+        expect(await school.store.getMany('progress', studentIds)).not.toContain(null);
+    });
+
     test('creates no document for a month without records', async () => {
         setDay('2026-03-01');
         await callAsAdmin(school, 'rebuildTotals', { classId });
