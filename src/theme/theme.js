@@ -5,6 +5,7 @@ export const RADIUS = { control: 12, card: 16, sheet: 20, round: 999 };
 export const MOTION = { pressScale: 0.96, fillDurationMs: 600 };
 export const LAYOUT = {
     touchTarget: 44,
+    narrowBreakpoint: 375,
     sideBarBreakpoint: 900,
     formWidth: 440,
     columnWidth: 640,

@@ -28,7 +28,7 @@ test('acceptance check 1: a new address creates an institution and sees "No clas
     await expect(admin.getText('Check your e-mail')).toBeVisible();
     await admin.page.goto(await fetchSignInLink(AUTH_ORIGIN, email));
 
-    await admin.page.getByRole('radio', { name: 'Set up a new one' }).click();
+    await admin.page.getByRole('radio', { name: 'Set up a school' }).click();
     await admin.getField('Your name').fill('Amina Rahman');
     await admin.getField('Name of the mosque or school').fill('Al-Noor Madrasah');
     await expect(admin.getButton('Time zone: London')).toBeVisible();

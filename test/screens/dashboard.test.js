@@ -110,6 +110,12 @@ test('a new institution sees "No classes" and the checklist', async () => {
     expect(screen.getByText('0 of 5 done')).toBeOnTheScreen();
 });
 
+test('the checklist’s invite step starts a teacher’s code', async () => {
+    await renderDashboard({ classes: [], classMonths: [], sessions: [] });
+    await pressButton(/Invite your teachers/);
+    expect(screen.getByRole('radio', { name: 'Teacher' })).toBeChecked();
+});
+
 test('the checklist ticks off the steps that are done', async () => {
     await renderDashboard({
         '/institutions': [{ ...INSTITUTION, createdAt: NOW - DAY_MS }],

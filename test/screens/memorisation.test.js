@@ -233,7 +233,7 @@ describe('a hearing', () => {
 
 test('a starting record combines juz and surahs', async () => {
     const services = await renderTeacher(`${PUPIL_PATH}/starting-record`);
-    await pressText('29');
+    await pressLabel('29');
     await pressText('Surahs');
     await pressText('114. An-Nas');
     await pressLabel('Save 437 verses');

@@ -266,3 +266,13 @@ test('Recount totals continues a class from its cursor', async () => {
     await pressByRole('button', 'Recount totals');
     expect(rebuildTotals.mock.calls.map(([input]) => input.cursor)).toEqual([undefined, 'bilal']);
 });
+
+test('moving students without a target class explains why, and sends nothing', async () => {
+    const [firstClass] = BASE_RECORDS.classes;
+    const records = { classes: [firstClass, { ...firstClass, id: 'class-b', name: 'Qaida 1' }] };
+    const { backend } = await renderApp({ userId: 'admin', path: `classes/${CLASS_ID}/move`, records });
+    await pressByRole('button', 'Select all');
+    await pressByRole('button', /^Move \d students/);
+    expect(screen.getByText('Choose a class')).toBeOnTheScreen();
+    expect(backend.call).not.toHaveBeenCalled();
+});

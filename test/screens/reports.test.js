@@ -94,7 +94,7 @@ describe('Reports', () => {
 
     test('a period without records says what to do', async () => {
         await renderScreen({ records: { classMonths: [] } });
-        expect(screen.getByText('Choose a longer period or another class.')).toBeOnTheScreen();
+        expect(screen.getByText('Take a register, or choose a longer period.')).toBeOnTheScreen();
     });
 
     test('offline, says that the report will load on reconnecting', async () => {
@@ -139,7 +139,7 @@ describe('a student’s page', () => {
 
     test('says that an unknown student does not exist', async () => {
         await renderScreen({ path: 'reports/students/unknown' });
-        expect(screen.getByText('That no longer exists.')).toBeOnTheScreen();
+        expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
     });
 
     test('leads to a PDF for the whole class', async () => {

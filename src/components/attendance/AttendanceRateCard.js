@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../context/ViewerContext';
 import { getRateTone } from '../../utils/attendance/getRateTone';
 import { formatPercent } from '../../utils/format';
+import { describeAttendanceTotals } from '../../utils/reports/describeTotals';
 import FigureCard from '../common/FigureCard';
 
 export default function AttendanceRateCard({ counts, ...cardProps }) {
@@ -17,11 +18,7 @@ export default function AttendanceRateCard({ counts, ...cardProps }) {
             figure={formatPercent(rate)}
             tone={getRateTone(rate, institution)}
             title={t('attendance.rate')}
-            subtitle={
-                rate === null
-                    ? t('attendance.noRecords')
-                    : t('attendance.attended', { attendedCount: present + late, expectedCount })
-            }
+            subtitle={describeAttendanceTotals(counts)}
             segments={[
                 { fraction: toFraction(present), tone: 'green' },
                 { fraction: toFraction(late), tone: 'amber' },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useViewer } from '../../context/ViewerContext';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { SPACING } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { describeMethod } from '../../utils/attendance/describeAttendance';
@@ -37,6 +38,7 @@ function RegisterRow({
     const { timezone } = useViewer();
     const { tones } = useTheme();
     const hasLargeText = useHasLargeText();
+    const hasAvatar = !useIsNarrow() && !hasLargeText;
     const { tone } = STATUS_STYLES[status];
     const isMarked = status !== 'unmarked';
     const settledDetail = isMarked
@@ -59,7 +61,7 @@ function RegisterRow({
                 onLongPress={openOptions}
                 style={styles.content}
             >
-                {!hasLargeText && <Avatar name={name} tone={tone} />}
+                {hasAvatar && <Avatar name={name} tone={tone} />}
                 <Column gap="none" isFlexible>
                     <AppText variant="label" numberOfLines={1}>
                         {name}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../context/ViewerContext';
 import { useLiveDocument } from '../../hooks/useLiveData';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useMarking } from '../../hooks/useMarking';
 import { useSearch } from '../../hooks/useSearch';
 import { describeMethod } from '../../utils/attendance/describeAttendance';
@@ -22,6 +23,7 @@ import StatusPill from './StatusPill';
 import { STATUS_STYLES } from './statusStyles';
 
 function ReportRow({ row, onPress }) {
+    const isNarrow = useIsNarrow();
     const { membership, timezone } = useViewer();
     // A pupil who has since moved class is no longer this teacher's to read.
     const needsContact = row.status === 'absent' && canManageStudent(membership, row.id);
@@ -30,7 +32,7 @@ function ReportRow({ row, onPress }) {
         <ListRow
             title={row.name}
             subtitle={row.method && describeMethod(row, timezone)}
-            leading={<Avatar name={row.name} tone={STATUS_STYLES[row.status].tone} />}
+            leading={!isNarrow && <Avatar name={row.name} tone={STATUS_STYLES[row.status].tone} />}
             trailing={<StatusPill status={row.status} />}
             action={student?.guardianPhone ? <CallGuardianButton student={student} /> : null}
             onPress={onPress}

@@ -69,7 +69,9 @@ export default function RotatingQrCode({ onIssued }) {
                     )}
                 </CountdownCircleTimer>
                 <Column gap="none" style={styles.instruction}>
-                    <AppText variant="label">{t('attendance.myQr.instruction')}</AppText>
+                    <AppText variant="label">
+                        {t(nonce ? 'attendance.myQr.instruction' : 'attendance.myQr.loading')}
+                    </AppText>
                     <AppText variant="caption">{t('attendance.myQr.rotation')}</AppText>
                 </Column>
             </Row>

@@ -5,6 +5,10 @@ import { useTheme } from '../../theme/useTheme';
 
 export const MAX_FONT_SCALE = 2;
 
+const ARABIC_START_PATTERN = /^[\u0600-\u06ff]/;
+
+const startsInArabic = (children) => typeof children === 'string' && ARABIC_START_PATTERN.test(children);
+
 function getTextColor(theme, variant, tone) {
     if (tone === 'primary') return theme.colors.text;
     if (tone === 'secondary') return theme.colors.secondaryText;
@@ -15,7 +19,8 @@ function getTextColor(theme, variant, tone) {
 /** `variant` is a key of TYPOGRAPHY. `tone` is a theme tone, 'primary' or 'secondary'. */
 export default function AppText({ variant = 'body', tone, isCentered = false, style, ...textProps }) {
     const color = getTextColor(useTheme(), variant, tone);
-    const variantStyles = isArabic() ? arabicVariantStyles : latinVariantStyles;
+    const variantStyles =
+        isArabic() || startsInArabic(textProps.children) ? arabicVariantStyles : latinVariantStyles;
     return (
         <Text
             maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -12,6 +12,7 @@ function getColors({ colors, tones }, variant) {
         secondary: { backgroundColor: colors.secondaryButton, color: tones.blue.text },
         danger: { backgroundColor: tones.red.tint, color: tones.red.text },
         plain: { backgroundColor: 'transparent', color: tones.blue.text },
+        plainDanger: { backgroundColor: 'transparent', color: tones.red.text },
     }[variant];
 }
 

@@ -29,7 +29,15 @@ function Fallback({ result, skeletonRowCount }) {
         result.retry();
     }
 
-    if (result.data === null) return <EmptyState icon={SearchX} tone="grey" title={t('errors.notFound')} />;
+    if (result.data === null)
+        return (
+            <EmptyState
+                icon={SearchX}
+                tone="grey"
+                title={t('common.missingTitle')}
+                message={t('common.missingHint')}
+            />
+        );
     if (!isOnline) {
         return (
             <EmptyState

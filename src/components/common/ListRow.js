@@ -69,10 +69,10 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.lg,
         paddingVertical: 10,
     },
-    contentBesideAction: { paddingEnd: SPACING.xs },
+    contentBesideAction: { paddingEnd: SPACING.sm },
     wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.xs },
     text: { flex: 1 },
     // Leaves room for a chevron or a check mark, and pushes a pill to the next line.
     largeText: { minWidth: '80%' },
-    action: { paddingEnd: SPACING.sm },
+    action: { paddingEnd: SPACING.md },
 });

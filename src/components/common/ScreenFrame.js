@@ -60,5 +60,12 @@ const createStyles = ({ colors }) =>
             paddingBottom: SPACING.xl,
         },
         centered: { justifyContent: 'center', paddingTop: SPACING.md },
-        footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+        footer: {
+            width: '100%',
+            maxWidth: LAYOUT.columnWidth,
+            alignSelf: 'center',
+            paddingHorizontal: SPACING.gutter,
+            paddingTop: SPACING.sm,
+            paddingBottom: SPACING.lg,
+        },
     });

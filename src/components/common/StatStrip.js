@@ -10,7 +10,7 @@ export default function StatStrip({ stats }) {
     const styles = useStyles(createStyles);
     const hasLargeText = useHasLargeText();
     return (
-        <Card isPadded={false} style={styles.strip}>
+        <Card isPadded={false} style={[styles.strip, hasLargeText && styles.wrapping]}>
             {stats.map(({ label, value, tone }, index) => (
                 <View
                     key={label}
@@ -33,8 +33,9 @@ export default function StatStrip({ stats }) {
 
 const createStyles = ({ colors }) =>
     StyleSheet.create({
-        strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, paddingVertical: SPACING.md },
-        stat: { flex: 1, paddingHorizontal: 2 },
+        strip: { flexDirection: 'row', paddingVertical: SPACING.md },
+        wrapping: { flexWrap: 'wrap', rowGap: SPACING.sm },
+        stat: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 2 },
         largeStat: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },
         divided: { borderStartWidth: 1, borderStartColor: colors.line },
     });

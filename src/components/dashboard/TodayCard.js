@@ -16,13 +16,16 @@ import Row from '../common/Row';
 function Trend({ trend, trendRate }) {
     const { t } = useTranslation();
     const { institution } = useViewer();
-    const { tones } = useTheme();
+    const { colors, tones } = useTheme();
     const description = formatList(
         trend.map(({ day, rate }) => `${formatDay(day, 'medium')} ${formatPercent(rate)}`),
     );
     return (
         <Column gap="sm">
             <View accessible role="img" aria-label={description} style={styles.bars}>
+                {Array.from({ length: TREND_DAY_COUNT - trend.length }, (_, index) => (
+                    <View key={index} style={[styles.bar, { backgroundColor: colors.line }]} />
+                ))}
                 {trend.map(({ day, rate }) => (
                     <View
                         key={day}
@@ -55,19 +58,23 @@ export default function TodayCard({ attendance: { todayCounts, trend, trendRate 
     const dueCount = summaries.filter((summary) => summary.isToday).length;
     const takenCount = summaries.filter((summary) => summary.closedSession).length;
     const emptyTitle = t(dueCount > 0 ? 'dashboard.noRegisterYet' : 'dashboard.noClassToday');
+    const subtitleLines = [
+        joinDetails(
+            rate !== null &&
+                t('dashboard.attended', {
+                    attendedCount,
+                    expectedCount: attendedCount + todayCounts.absent,
+                }),
+            todayCounts.excused > 0 && t('attendance.excusedCount', { excusedCount: todayCounts.excused }),
+        ),
+        dueCount > 0 && t('dashboard.registers', { takenCount, count: dueCount }),
+    ];
     return (
         <FigureCard
             figure={formatPercent(rate)}
             tone={getRateTone(rate, institution)}
             title={rate === null && takenCount === 0 ? emptyTitle : t('dashboard.hereToday')}
-            subtitle={joinDetails(
-                rate !== null &&
-                    t('dashboard.attended', {
-                        attendedCount,
-                        expectedCount: attendedCount + todayCounts.absent,
-                    }),
-                dueCount > 0 && t('dashboard.registers', { takenCount, count: dueCount }),
-            )}
+            subtitle={subtitleLines.filter(Boolean).join('\n')}
         >
             {trend.length > 0 && <Trend trend={trend} trendRate={trendRate} />}
         </FigureCard>
@@ -78,7 +85,6 @@ const styles = StyleSheet.create({
     bars: { height: 92, flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
     bar: {
         flex: 1,
-        maxWidth: `${100 / TREND_DAY_COUNT}%`,
         minHeight: 3,
         borderRadius: 2,
         borderTopStartRadius: 6,

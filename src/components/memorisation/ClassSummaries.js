@@ -32,7 +32,7 @@ function joinSummaries(pupils, summaries) {
  */
 export default function ClassSummaries({ classes, children }) {
     const { t } = useTranslation();
-    const { membership } = useViewer();
+    const { membership, view } = useViewer();
     const [savedClassId, setClassId] = useDeviceRecord('memorisationClassId');
     const schoolClass = classes.find(({ id }) => id === savedClassId) ?? classes[0];
     // The roster and the membership update separately, and one unauthorised id denies the whole query.
@@ -66,7 +66,11 @@ export default function ClassSummaries({ classes, children }) {
                         <EmptyState
                             icon={Users}
                             title={t('attendance.class.noPupils')}
-                            message={t('attendance.class.noPupilsHint')}
+                            message={t(
+                                view === 'admin'
+                                    ? 'attendance.class.noPupilsAdminHint'
+                                    : 'attendance.class.noPupilsHint',
+                            )}
                         />
                     )}
                 </Column>

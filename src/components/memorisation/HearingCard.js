@@ -55,7 +55,11 @@ export default function HearingCard({ hearing, onDelete }) {
                 )}
             </Row>
             <Row gap="xs" isWrapping>
-                <Pill label={t(`memorisation.kinds.${kind}`)} />
+                {kind === 'review' && returnedVerses.length === 0 ? (
+                    <Pill label={t('memorisation.statuses.verified')} tone="green" />
+                ) : (
+                    <Pill label={t(`memorisation.kinds.${kind}`)} />
+                )}
                 {grade && <Pill label={t(`memorisation.grades.${grade}`)} tone={GRADE_TONES[grade]} />}
                 {award.verseCount > 0 && (
                     <Pill

@@ -12,7 +12,7 @@ import GridCell, { GRID_COLUMN_COUNT, GRID_ROW_HEIGHT } from './GridCell';
 import { VERSE_STATUS_STYLES } from './statusStyles';
 
 // Below more rows than this, the legend and the notes would be out of sight, so they go above the grid.
-const SHORT_GRID_MAX_ROW_COUNT = 5;
+const SHORT_GRID_MAX_ROW_COUNT = 3;
 
 function Legend() {
     const { t } = useTranslation();

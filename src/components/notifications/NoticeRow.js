@@ -13,6 +13,7 @@ import { describeNotice } from '../../utils/notifications/describeNotice';
 import { formatSentTime } from '../../utils/notifications/formatSentTime';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
+import { UndoIcon } from '../common/directionalIcons';
 import IconTile from '../common/IconTile';
 import Pill from '../common/Pill';
 import Row from '../common/Row';
@@ -25,19 +26,26 @@ const TILES_BY_ROUTE_NAME = {
     Surah: { icon: BookOpen, tone: 'green' },
     TaskDetail: { icon: ListChecks, tone: 'blue' },
 };
+const RETURNED_TILE = { icon: UndoIcon, tone: 'red' };
+const RETURNED_BODY_KEYS = ['tasks.notices.returnedBody', 'memorisation.notices.returned'];
+
+function getTile({ kind, bodyKey, route }) {
+    if (kind === 'due') return DUE_TILE;
+    if (RETURNED_BODY_KEYS.includes(bodyKey)) return RETURNED_TILE;
+    return TILES_BY_ROUTE_NAME[route.name] ?? DEFAULT_TILE;
+}
 
 export default function NoticeRow({ notice, isNew }) {
     const { t } = useTranslation();
     const { key: viewerKey, timezone } = useViewer();
     const today = useToday();
     const { title, body } = describeNotice(notice);
-    const tile = notice.kind === 'due' ? DUE_TILE : (TILES_BY_ROUTE_NAME[notice.route.name] ?? DEFAULT_TILE);
     return (
         <Touchable
             onPress={() => openTarget({ viewerKeys: [viewerKey], route: notice.route })}
             style={styles.row}
         >
-            <IconTile {...tile} />
+            <IconTile {...getTile(notice)} />
             <Column gap="xs" isFlexible>
                 <AppText variant="label" numberOfLines={2}>
                     {title}

@@ -10,6 +10,7 @@ export default function EnrolmentCard({ enrolment, onPress }) {
     return (
         <FigureCard
             figure={formatPercent(fraction)}
+            tone={fraction ? 'green' : 'grey'}
             title={enrolment.pathTitle}
             subtitle={t('paths.stepsDone', { doneCount, count: stepCount })}
             segments={[{ fraction, tone: 'green' }]}

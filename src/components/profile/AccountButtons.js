@@ -11,18 +11,19 @@ export default function AccountButtons({ signOutVariant = 'secondary' }) {
     const signOut = useSignOut();
     const deletion = useDeleteAccount();
     return (
-        <Column gap="xs">
+        <Column gap="sm">
             <Button
                 label={t('profile.signOut')}
                 icon={SignOutIcon}
                 variant={signOutVariant}
+                isCompact
                 isBusy={signOut.isPending}
                 onPress={signOut.run}
             />
             <SubmitFooter
                 action={deletion}
                 label={t('profile.deleteAccount.label')}
-                variant="plain"
+                variant="plainDanger"
                 isCompact
                 onPress={deletion.run}
             />

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/theme';
 import { formatList } from '../../utils/format';
 import { describeItem } from '../../utils/remembrance/describeItem';
-import { formatArabic } from '../../utils/remembrance/formatArabic';
+import { formatArabicPreview } from '../../utils/remembrance/formatArabic';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Pill from '../common/Pill';
@@ -43,9 +43,7 @@ export default function ItemRow({ item, count, isCompleted }) {
                     icon={isCompleted ? Check : undefined}
                 />
             </Row>
-            <SacredText isQuran={Boolean(item.verses)} numberOfLines={1}>
-                {formatArabic(item)}
-            </SacredText>
+            <SacredText isQuran={Boolean(item.verses)}>{formatArabicPreview(item)}</SacredText>
             {translation ? (
                 <AppText variant="caption" numberOfLines={1}>
                     {translation}

@@ -92,11 +92,13 @@ const createStyles = ({ colors }) =>
     StyleSheet.create({
         // The library lays out only left to right, so the plot is flipped, and each label is flipped back.
         plot: Platform.select({ web: {}, default: { direction: 'ltr' } }),
-        labelBox: { alignSelf: 'center', paddingHorizontal: 3 },
+        labelBox: { alignSelf: 'center', alignItems: 'center', paddingHorizontal: 3 },
         label: {
             fontFamily: FONTS.regular,
             fontSize: 12,
             lineHeight: LABEL_LINE_HEIGHT,
+            maxWidth: '100%',
             color: colors.secondaryText,
+            backgroundColor: colors.card,
         },
     });

@@ -104,7 +104,7 @@ export default function ReportBody({ report, view, period, onSelectClass }) {
         <EmptyState
             icon={ChartColumn}
             title={t(`reports.empty.${metric.key}`)}
-            message={t('reports.empty.hint')}
+            message={t(`reports.emptyHints.${metric.key}`)}
         />
     );
     return (

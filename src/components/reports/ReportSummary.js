@@ -7,7 +7,11 @@ import AttendanceRateCard from '../attendance/AttendanceRateCard';
 import FigureCard from '../common/FigureCard';
 
 function AttendanceSummary({ report, children }) {
-    return <AttendanceRateCard counts={report.totals}>{children}</AttendanceRateCard>;
+    return (
+        <AttendanceRateCard counts={report.totals} segments={null}>
+            {children}
+        </AttendanceRateCard>
+    );
 }
 
 function TaskSummary({ report, children }) {
@@ -42,7 +46,7 @@ function MemorisationSummary({ report, children }) {
     return (
         <FigureCard
             figure={versesVerified}
-            tone={versesVerified > 0 ? 'blue' : 'grey'}
+            tone={versesVerified > 0 ? 'green' : 'grey'}
             title={t('reports.columns.versesVerified')}
             subtitle={t('reports.summary.memorisers', { activeCount, count: students.length })}
         >

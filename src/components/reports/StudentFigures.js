@@ -12,9 +12,13 @@ export default function StudentFigures({ report: { totals, progress } }) {
         {
             label: t('reports.student.tasksDone'),
             value: formatPercent(getCompletionRate(totals)),
-            tone: 'green',
+            tone: totals.tasksApproved > 0 ? 'green' : 'grey',
         },
-        { label: t('reports.shortColumns.versesVerified'), value: totals.versesVerified, tone: 'blue' },
+        {
+            label: t('reports.shortColumns.versesVerified'),
+            value: totals.versesVerified,
+            tone: totals.versesVerified > 0 ? 'green' : 'grey',
+        },
         progress && { label: t('reports.student.points'), value: progress.rangePoints, tone: 'gold' },
     ];
     return (

@@ -21,8 +21,8 @@ function describeSchedule(assignment, clock) {
     return describeDue(assignment, clock);
 }
 
-/** One of the student's own assignments. */
-export default function AssignmentCard({ assignment, clock }) {
+/** One of the student's own assignments. `namesOverdue` is for a list with no Overdue heading. */
+export default function AssignmentCard({ assignment, clock, namesOverdue = false }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { taskId, title, points, isPending } = assignment;
@@ -34,6 +34,7 @@ export default function AssignmentCard({ assignment, clock }) {
             <ListRow
                 title={title}
                 subtitle={joinDetails(
+                    namesOverdue && status === 'overdue' && t('tasks.statuses.overdue'),
                     assignment.status === 'started' && t('tasks.statuses.started'),
                     isPending ? t('common.waiting') : describeSchedule(assignment, clock),
                 )}

@@ -70,6 +70,7 @@ function CompletionAndWork({ assignments, progress }) {
         <>
             <FigureCard
                 figure={formatPercent(share)}
+                tone={share ? 'green' : 'grey'}
                 title={
                     total > 0
                         ? t('tasks.approvedOfTotal', { approvedCount: approved, count: total })

@@ -17,10 +17,20 @@ export default function MonthTable({ month, timesByDay }) {
     const { t } = useTranslation();
     const today = useToday();
     const [editedDay, setEditedDay] = useState(null);
+    const [showsPastDays, setShowsPastDays] = useState(false);
     const clearDays = useClearPrayerTimes();
     const days = listMonthDays(month);
     const hasTimes = days.some((day) => timesByDay[day]);
+    const hiddenDayCount = hasTimes && !showsPastDays ? Math.max(0, days.indexOf(today)) : 0;
 
+    const earlierDaysButton = hiddenDayCount > 0 && (
+        <Button
+            label={t('timetable.month.showEarlier')}
+            variant="plain"
+            isCompact
+            onPress={() => setShowsPastDays(true)}
+        />
+    );
     const emptyState = (
         <EmptyState
             icon={CalendarClock}
@@ -44,13 +54,14 @@ export default function MonthTable({ month, timesByDay }) {
     );
     return (
         <>
+            {earlierDaysButton}
             {hasTimes && (
                 <View style={styles.headings}>
                     <TimetableHeadings />
                 </View>
             )}
             <CardList
-                items={hasTimes ? days : []}
+                items={hasTimes ? days.slice(hiddenDayCount) : []}
                 getKey={(day) => day}
                 initialNumToRender={days.length}
                 renderRow={(day) => (

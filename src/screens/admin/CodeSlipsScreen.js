@@ -59,7 +59,15 @@ export default function CodeSlipsScreen({ route }) {
     const empty = (
         <DataBoundary result={pupilsResult}>
             {() =>
-                schoolClass ? <EmptyState icon={KeyRound} title={t('people.slips.empty')} /> : <NoClasses />
+                schoolClass ? (
+                    <EmptyState
+                        icon={KeyRound}
+                        title={t('people.slips.empty')}
+                        message={t('people.slips.emptyHint')}
+                    />
+                ) : (
+                    <NoClasses />
+                )
             }
         </DataBoundary>
     );

@@ -23,11 +23,12 @@ const DEFAULT_USES_BY_ROLE = { student: 30, teacher: 1, admin: 1 };
 export default function InviteEditorScreen({ route, navigation }) {
     const { t } = useTranslation();
     const classes = useClasses().data ?? [];
+    const initialRole = route.params?.role === 'teacher' ? 'teacher' : 'student';
     const form = useSchemaForm(createInviteSchema, {
-        role: 'student',
+        role: initialRole,
         classId: route.params?.classId ?? null,
         days: DEFAULT_DAYS,
-        uses: DEFAULT_USES_BY_ROLE.student,
+        uses: DEFAULT_USES_BY_ROLE[initialRole],
     });
     const role = useWatch({ control: form.control, name: 'role' });
     const creation = useCall('createInvite');

@@ -1,11 +1,12 @@
+import School from 'lucide-react-native/icons/school';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import CardList from '../../components/common/CardList';
 import EmptyState from '../../components/common/EmptyState';
 import NoMatches from '../../components/common/NoMatches';
-import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import SectionHeader from '../../components/common/SectionHeader';
@@ -28,33 +29,34 @@ export default function MoveStudentsScreen({ route, navigation }) {
     const search = useSearch(pupils);
     const [toClassId, setToClassId] = useState(null);
     const [studentIds, setStudentIds] = useState([]);
+    const [hasSubmitted, setHasSubmitted] = useState(false);
     const moving = useCall('moveStudents');
     const count = studentIds.length;
 
     async function moveStudents() {
+        setHasSubmitted(true);
+        if (!toClassId) return;
         if (!(await moving.run({ studentIds, fromClassId, toClassId }))) return;
         showToast(t('people.move.done', { count }));
         navigation.goBack();
     }
 
-    const header = pupils.length > 0 && (
-        <>
-            {otherClasses?.length === 0 ? (
-                <Notice
-                    tone="amber"
-                    message={t('people.move.noOtherClass')}
+    if (result.data && otherClasses?.length === 0) {
+        return (
+            <Screen title={t('people.move.title')} subtitle={result.data.name}>
+                <EmptyState
+                    icon={School}
+                    title={t('people.move.noOtherClass')}
                     actionLabel={t('attendance.classes.create')}
                     onAction={() => navigation.navigate('ClassEditor')}
                 />
-            ) : (
-                <SelectField
-                    label={t('people.move.target')}
-                    hint={t('people.move.historyHint')}
-                    options={toOptions(otherClasses ?? [])}
-                    value={toClassId}
-                    onChange={setToClassId}
-                />
-            )}
+            </Screen>
+        );
+    }
+
+    const header = pupils.length > 0 && (
+        <>
+            <AppText variant="caption">{t('people.move.historyHint')}</AppText>
             {search.isSearchable && (
                 <SearchField label={t('people.students.search')} {...search.fieldProps} />
             )}
@@ -73,12 +75,21 @@ export default function MoveStudentsScreen({ route, navigation }) {
         </>
     );
     const footer = pupils.length > 0 && (
-        <SubmitFooter
-            action={moving}
-            label={t('people.move.submit', { count })}
-            disabled={count === 0 || !toClassId}
-            onPress={moveStudents}
-        />
+        <>
+            <SelectField
+                label={t('people.move.target')}
+                error={hasSubmitted && !toClassId ? t('tasks.validation.classRequired') : null}
+                options={toOptions(otherClasses ?? [])}
+                value={toClassId}
+                onChange={setToClassId}
+            />
+            <SubmitFooter
+                action={moving}
+                label={t('people.move.submit', { count })}
+                disabled={count === 0}
+                onPress={moveStudents}
+            />
+        </>
     );
     return (
         <Screen

@@ -75,7 +75,7 @@ function StudentForm({ title, student, onSaved }) {
                     name="classIds"
                     as={SelectField}
                     isMultiple
-                    label={t('people.student.classes')}
+                    label={t('people.student.optionalClasses')}
                     hint={studentId && t('people.move.historyHint')}
                     options={toOptions(classes)}
                 />

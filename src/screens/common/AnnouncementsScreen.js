@@ -42,6 +42,7 @@ export default function AnnouncementsScreen({ navigation }) {
             subtitle={institution.name}
             result={result}
             isScrollable={false}
+            isWide={view === 'admin'}
             footer={
                 canPublish && (
                     <Button

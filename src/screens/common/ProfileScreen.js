@@ -89,6 +89,7 @@ export default function ProfileScreen({ navigation }) {
             />
             <SectionHeader title={t('language.title')} />
             <LanguageControl />
+            <SectionHeader title={t('profile.account')} />
             <AccountButtons />
             {isEditingName && <NameSheet onClose={() => setIsEditingName(false)} />}
         </Screen>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/common/AppText';
 import BrandMark from '../../components/common/BrandMark';
+import ButtonRow from '../../components/common/ButtonRow';
 import Column from '../../components/common/Column';
 import EmptyState from '../../components/common/EmptyState';
 import ScreenFrame from '../../components/common/ScreenFrame';
@@ -40,8 +41,10 @@ function Welcome() {
                 </AppText>
             </Column>
             <JoinOrCreateFields setup={setup} />
-            <LanguageButtons />
-            <PrivacyButton />
+            <ButtonRow>
+                <LanguageButtons />
+                <PrivacyButton />
+            </ButtonRow>
             <AccountButtons signOutVariant="plain" />
         </ScreenFrame>
     );

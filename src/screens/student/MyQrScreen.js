@@ -22,6 +22,7 @@ import { useViewer } from '../../context/ViewerContext';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useProgress } from '../../hooks/useProgress';
 import { useHeldStudent } from '../../hooks/useViewers';
+import { getRateTone } from '../../utils/attendance/getRateTone';
 import { formatList, formatPercent } from '../../utils/format';
 import { listClassNames } from '../../utils/roster';
 
@@ -41,12 +42,10 @@ function StudentIdentity({ student }) {
 
 function AttendanceStats({ progress }) {
     const { t } = useTranslation();
+    const { institution } = useViewer();
+    const rate = getAttendanceRate(progress.totals);
     const stats = [
-        {
-            label: t('attendance.rate'),
-            value: formatPercent(getAttendanceRate(progress.totals)),
-            tone: 'green',
-        },
+        { label: t('attendance.rate'), value: formatPercent(rate), tone: getRateTone(rate, institution) },
         { label: t('attendance.myQr.streak'), value: countAttendanceStreak(progress.days) },
         { label: t('attendance.myQr.onTime'), value: `+${getAttendancePoints('present')}`, tone: 'gold' },
     ];

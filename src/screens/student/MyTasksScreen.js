@@ -36,7 +36,9 @@ export default function MyTasksScreen({ navigation }) {
             {(assignments) => (
                 <CardList
                     items={assignments}
-                    renderRow={(assignment) => <AssignmentCard assignment={assignment} clock={clock} />}
+                    renderRow={(assignment) => (
+                        <AssignmentCard assignment={assignment} clock={clock} namesOverdue />
+                    )}
                     isGrouped={false}
                     header={header}
                     footer={result.hasMore && <ShowMoreButton onPress={result.showMore} />}

@@ -93,7 +93,7 @@ export default function ClaimReviewScreen({ route, navigation }) {
         <Screen
             title={name ?? t('memorisation.review.title')}
             subtitle={hasClaims && describeVerses(surah, claimedVerses)}
-            result={result}
+            result={{ ...result, data: result.data === undefined ? undefined : claimedVerses }}
             isScrollable={!hasClaims}
             footer={hasClaims && footer}
         >

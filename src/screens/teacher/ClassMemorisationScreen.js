@@ -56,7 +56,7 @@ function ClassActivity({ pupils }) {
                     { label: t('memorisation.analytics.thisWeek'), value: sumWeek(-1), tone: 'green' },
                     { label: t('memorisation.analytics.lastWeek'), value: sumWeek(-2) },
                     {
-                        label: t('memorisation.analytics.unheardCount'),
+                        label: t('memorisation.analytics.unheard'),
                         value: unheardRows.length,
                         tone: unheardRows.length > 0 ? 'red' : undefined,
                     },
@@ -99,6 +99,7 @@ export default function ClassMemorisationScreen() {
             subtitle={t('memorisation.title')}
             result={useClasses()}
             isScrollable={false}
+            isWide
         >
             {(classes) => (
                 <ClassSummaries classes={classes}>

@@ -15,6 +15,7 @@ import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import SectionHeader from '../../components/common/SectionHeader';
+import SplitColumns from '../../components/common/SplitColumns';
 import ClassPeopleActions from '../../components/people/ClassPeopleActions';
 import { useViewer } from '../../context/ViewerContext';
 import { useSearch } from '../../hooks/useSearch';
@@ -34,25 +35,30 @@ export default function ClassScreen({ route, navigation }) {
     const isAdmin = view === 'admin';
     const teacherNames = schoolClass?.teacherIds.flatMap((userId) => institution.staffNames?.[userId] ?? []);
 
+    const links = (
+        <RowGroup>
+            <ListRow
+                title={t('attendance.registers.title')}
+                subtitle={t('attendance.class.registersHint')}
+                leading={<IconTile icon={CalendarDays} />}
+                onPress={() => navigation.navigate('Registers', { classId })}
+            />
+            {isAdmin && (
+                <ListRow
+                    title={t('attendance.cards.title')}
+                    subtitle={t('attendance.class.cardsHint')}
+                    leading={<IconTile icon={IdCard} />}
+                    onPress={() => navigation.navigate('Cards', { classId })}
+                />
+            )}
+        </RowGroup>
+    );
     const renderHeader = () => (
         <>
-            <RowGroup>
-                <ListRow
-                    title={t('attendance.registers.title')}
-                    subtitle={t('attendance.class.registersHint')}
-                    leading={<IconTile icon={CalendarDays} />}
-                    onPress={() => navigation.navigate('Registers', { classId })}
-                />
-                {isAdmin && (
-                    <ListRow
-                        title={t('attendance.cards.title')}
-                        subtitle={t('attendance.class.cardsHint')}
-                        leading={<IconTile icon={IdCard} />}
-                        onPress={() => navigation.navigate('Cards', { classId })}
-                    />
-                )}
-            </RowGroup>
-            {isAdmin && <ClassPeopleActions schoolClass={schoolClass} />}
+            <SplitColumns
+                first={links}
+                second={isAdmin && <ClassPeopleActions schoolClass={schoolClass} />}
+            />
             <SectionHeader title={t('attendance.class.pupils')} count={schoolClass.studentIds.length} />
             {search.isSearchable && (
                 <SearchField label={t('attendance.searchPupils')} {...search.fieldProps} />
@@ -85,6 +91,7 @@ export default function ClassScreen({ route, navigation }) {
             }
             result={{ ...result, data: summary }}
             isScrollable={false}
+            isWide
             footer={schoolClass && !schoolClass.isArchived && <SessionButton summary={summary} />}
         >
             {() => (

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@rehal/functions/domain/arrays';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +14,10 @@ import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import SectionHeader from '../../components/common/SectionHeader';
+import SplitColumns from '../../components/common/SplitColumns';
 import { useViewer } from '../../context/ViewerContext';
 import { useToday } from '../../hooks/useClock';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useSearch } from '../../hooks/useSearch';
 import { useClassSummaries } from '../../hooks/useSessions';
 import { formatDay } from '../../utils/format';
@@ -38,6 +41,15 @@ function ArchivedClasses({ summaries, onOpen }) {
     );
 }
 
+/** Only the first row has a `heading`. */
+function listSectionRows(summaries, heading, columnCount) {
+    return splitIntoChunks(summaries, columnCount).map((rowSummaries, index) => ({
+        id: rowSummaries[0].id,
+        summaries: rowSummaries,
+        heading: heading && index === 0 && { ...heading, count: summaries.length },
+    }));
+}
+
 export default function ClassesScreen({ navigation }) {
     const { t } = useTranslation();
     const isAdmin = useViewer().view === 'admin';
@@ -46,25 +58,24 @@ export default function ClassesScreen({ navigation }) {
     const search = useSearch(result.data ?? [], { getText: (summary) => summary.schoolClass.name });
     const summaries = search.matches.filter((summary) => !summary.schoolClass.isArchived);
     const archivedSummaries = search.matches.filter((summary) => summary.schoolClass.isArchived);
-    const todayCount = summaries.filter((summary) => summary.isToday).length;
+    const columnCount = useIsWide() ? 2 : 1;
+    const todaySummaries = summaries.filter((summary) => summary.isToday);
+    const otherSummaries = summaries.filter((summary) => !summary.isToday);
+    const otherHeading = todaySummaries.length > 0 && { title: t('attendance.classes.other'), tone: 'grey' };
+    const rows = [
+        ...listSectionRows(todaySummaries, { title: t('common.today') }, columnCount),
+        ...listSectionRows(otherSummaries, otherHeading, columnCount),
+    ];
 
-    function renderRow(summary, index) {
-        return (
-            <Column>
-                {todayCount > 0 && index === 0 && (
-                    <SectionHeader title={t('common.today')} count={todayCount} />
-                )}
-                {todayCount > 0 && index === todayCount && (
-                    <SectionHeader
-                        title={t('attendance.classes.other')}
-                        count={summaries.length - todayCount}
-                        tone="grey"
-                    />
-                )}
-                <ClassCard summary={summary} />
-            </Column>
-        );
-    }
+    const renderRow = ({ heading, summaries: [first, second] }) => (
+        <Column>
+            {heading && <SectionHeader {...heading} />}
+            <SplitColumns
+                first={<ClassCard summary={first} />}
+                second={columnCount > 1 && <Column>{second && <ClassCard summary={second} />}</Column>}
+            />
+        </Column>
+    );
 
     return (
         <Screen
@@ -82,10 +93,11 @@ export default function ClassesScreen({ navigation }) {
             }
             result={result}
             isScrollable={false}
+            isWide
         >
             {() => (
                 <CardList
-                    items={summaries}
+                    items={rows}
                     renderRow={renderRow}
                     isGrouped={false}
                     initialNumToRender={6}

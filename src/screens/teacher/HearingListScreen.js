@@ -28,25 +28,24 @@ function PupilList({ classId, pupils }) {
         const lesson = suggestLesson(summary);
         const dueCount = listDuePortions(summary, today).length;
         const isHeardToday = lastHeardDay === today;
+        const pills = (
+            <Column gap="xs">
+                {isHeardToday && <Pill label={t('memorisation.hearing.heard')} tone="green" icon={Check} />}
+                {dueCount > 0 && (
+                    <Pill
+                        label={t('memorisation.revision.dueCount', { count: dueCount })}
+                        tone="amber"
+                        icon={Repeat}
+                    />
+                )}
+            </Column>
+        );
         return (
             <ListRow
                 title={name}
                 subtitle={lesson ? describePassageBriefly(lesson) : t('memorisation.hearing.allVerified')}
                 leading={<Avatar name={name} tone={isHeardToday ? 'green' : 'blue'} />}
-                trailing={
-                    <Column gap="xs">
-                        {isHeardToday && (
-                            <Pill label={t('memorisation.hearing.heard')} tone="green" icon={Check} />
-                        )}
-                        {dueCount > 0 && (
-                            <Pill
-                                label={t('memorisation.revision.dueCount', { count: dueCount })}
-                                tone="amber"
-                                icon={Repeat}
-                            />
-                        )}
-                    </Column>
-                }
+                trailing={isHeardToday || dueCount > 0 ? pills : undefined}
                 onPress={() => navigation.navigate('Hearing', { studentId, classId })}
             />
         );

@@ -3,6 +3,7 @@ import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ear from 'lucide-react-native/icons/ear';
 import { useTranslation } from 'react-i18next';
+import NoClasses from '../../components/attendance/NoClasses';
 import Avatar from '../../components/common/Avatar';
 import Button from '../../components/common/Button';
 import CardList from '../../components/common/CardList';
@@ -16,6 +17,7 @@ import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import SectionHeader from '../../components/common/SectionHeader';
 import { useViewer } from '../../context/ViewerContext';
+import { useClasses } from '../../hooks/useClasses';
 import { useToday } from '../../hooks/useClock';
 import { useReviewQueue } from '../../hooks/useReviewQueue';
 import { useSearch } from '../../hooks/useSearch';
@@ -28,6 +30,15 @@ export default function MemorisationReviewScreen({ navigation }) {
     const today = useToday();
     const queue = useReviewQueue();
     const search = useSearch(queue.data ?? []);
+    const classes = useClasses().data;
+
+    if (classes?.length === 0 && queue.data?.length === 0) {
+        return (
+            <Screen title={t('memorisation.review.title')}>
+                <NoClasses />
+            </Screen>
+        );
+    }
 
     const renderPupil = ({ id: studentId, name, claims }) => (
         <RowGroup edgeTone="amber">
@@ -58,7 +69,9 @@ export default function MemorisationReviewScreen({ navigation }) {
                     onPress={() => navigation.navigate('ClassMemorisation')}
                 />
             </RowGroup>
-            <SectionHeader title={t('memorisation.review.waiting')} count={pupils.length} tone="amber" />
+            {pupils.length > 0 && (
+                <SectionHeader title={t('memorisation.review.waiting')} count={pupils.length} tone="amber" />
+            )}
             {search.isSearchable && (
                 <SearchField label={t('attendance.searchPupils')} {...search.fieldProps} />
             )}

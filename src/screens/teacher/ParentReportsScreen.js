@@ -2,6 +2,7 @@ import { getAttendanceRate } from '@rehal/functions/domain/attendance/statuses';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import NoClasses from '../../components/attendance/NoClasses';
 import Avatar from '../../components/common/Avatar';
 import CardList from '../../components/common/CardList';
 import DataBoundary from '../../components/common/DataBoundary';
@@ -19,6 +20,7 @@ import { usePeriod } from '../../hooks/usePeriod';
 import { usePupil, useStudentReports } from '../../hooks/useStudentReports';
 import i18n from '../../i18n/i18n';
 import { formatPercent, joinDetails } from '../../utils/format';
+import { describeAttendanceTotals } from '../../utils/reports/describeTotals';
 import { formatRange } from '../../utils/reports/formatRange';
 import { renderParentReports } from '../../utils/reports/parentReport';
 import { listPupils } from '../../utils/roster';
@@ -44,7 +46,7 @@ function PageRow({ report: { name, totals } }) {
     const rate = getAttendanceRate(totals);
     const subtitle = joinDetails(
         rate === null
-            ? t('reports.empty.attendance')
+            ? describeAttendanceTotals(totals)
             : t('reports.parents.attendanceRate', { rate: formatPercent(rate) }),
         totals.tasksAssigned > 0 &&
             t('reports.parents.taskCount', {
@@ -116,7 +118,7 @@ export default function ParentReportsScreen({ route }) {
                     items={studentReports}
                     renderRow={(report) => <PageRow report={report} />}
                     header={header}
-                    empty={empty}
+                    empty={result.data.allClasses.length === 0 ? <NoClasses /> : empty}
                 />
             )}
         </Screen>

@@ -20,7 +20,6 @@ import { usePageLimit, useRetainedData } from '../../hooks/usePaging';
 import { usePath } from '../../hooks/usePaths';
 import { useSearch } from '../../hooks/useSearch';
 import { useWithPupilNames } from '../../hooks/useTaskReview';
-import { useTheme } from '../../theme/useTheme';
 import { describeStep } from '../../utils/paths/describeStep';
 import { groupEnrolmentsByStep } from '../../utils/paths/pathProgress';
 
@@ -28,7 +27,6 @@ const ENROLMENT_PAGE_SIZE = 300;
 
 function GroupRow({ group: { key, step, number, enrolments } }) {
     const { t } = useTranslation();
-    const { tones } = useTheme();
     return (
         <ListRow
             title={step ? t('paths.numberedStep', { number, title: step.title }) : t(`paths.groups.${key}`)}
@@ -39,7 +37,6 @@ function GroupRow({ group: { key, step, number, enrolments } }) {
                     <Pill label={t('paths.pupilCount', { count: enrolments.length })} tone="blue" />
                 )
             }
-            style={{ backgroundColor: tones.blue.tint }}
         />
     );
 }

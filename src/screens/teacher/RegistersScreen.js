@@ -14,6 +14,7 @@ import MonthCalendar from '../../components/common/MonthCalendar';
 import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import SectionHeader from '../../components/common/SectionHeader';
+import SplitColumns from '../../components/common/SplitColumns';
 import { useViewer } from '../../context/ViewerContext';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useClass } from '../../hooks/useClasses';
@@ -60,6 +61,18 @@ export default function RegistersScreen({ route }) {
         );
     }
 
+    const dayDetails = (
+        <>
+            <SectionHeader title={formatDay(selectedDay)} />
+            {sessionsByDay.has(selectedDay) ? (
+                <DaySessions sessions={sessionsByDay.get(selectedDay)} />
+            ) : (
+                <DataBoundary result={monthResult} skeletonRowCount={1}>
+                    {() => <Notice tone="grey" message={describeEmptyDay()} />}
+                </DataBoundary>
+            )}
+        </>
+    );
     const canTakeRegister =
         schoolClass && selectedDay <= today && !findCountedSession(selectedDay) && hadPupils(selectedDay);
     return (
@@ -67,6 +80,7 @@ export default function RegistersScreen({ route }) {
             title={t('attendance.registers.title')}
             subtitle={schoolClass?.name}
             result={classResult}
+            isWide
             footer={
                 canTakeRegister && (
                     <Button
@@ -78,15 +92,10 @@ export default function RegistersScreen({ route }) {
         >
             {() => (
                 <>
-                    <MonthCalendar {...calendar} getMarker={getMarker} />
-                    <SectionHeader title={formatDay(selectedDay)} />
-                    {sessionsByDay.has(selectedDay) ? (
-                        <DaySessions sessions={sessionsByDay.get(selectedDay)} />
-                    ) : (
-                        <DataBoundary result={monthResult} skeletonRowCount={1}>
-                            {() => <Notice tone="grey" message={describeEmptyDay()} />}
-                        </DataBoundary>
-                    )}
+                    <SplitColumns
+                        first={<MonthCalendar {...calendar} getMarker={getMarker} />}
+                        second={dayDetails}
+                    />
                     {isTakingRegister && (
                         <PastRegisterSheet
                             schoolClass={schoolClass}

@@ -37,7 +37,7 @@ export default function ReportsScreen() {
 
     if (classes?.length === 0) {
         return (
-            <Screen title={t('reports.title')}>
+            <Screen title={t('reports.title')} isWide>
                 <NoClasses />
             </Screen>
         );

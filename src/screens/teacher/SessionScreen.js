@@ -138,7 +138,7 @@ export default function SessionScreen({ route, navigation }) {
         <Screen
             title={schoolClass?.name ?? t('attendance.session.title')}
             subtitle={session && describeTimes()}
-            action={!isVoid && CONNECTION_PILL}
+            action={session && !isVoid && CONNECTION_PILL}
             result={result}
             isScrollable={false}
             showsOfflineNotice={false}

@@ -4,15 +4,19 @@ import { mapStartingVerses } from '@rehal/functions/domain/memorisation/starting
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
 import CardList from '../../components/common/CardList';
-import ChipField from '../../components/common/ChipField';
 import NoMatches from '../../components/common/NoMatches';
 import Notice from '../../components/common/Notice';
+import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import SegmentedControl from '../../components/common/SegmentedControl';
 import SubmitFooter from '../../components/common/SubmitFooter';
+import GridCell from '../../components/memorisation/GridCell';
+import { VERSE_STATUS_STYLES } from '../../components/memorisation/statusStyles';
 import SurahOption from '../../components/memorisation/SurahOption';
 import { showToast } from '../../context/feedbackStore';
 import { useCall } from '../../hooks/useCall';
@@ -23,20 +27,27 @@ import { SPACING } from '../../theme/theme';
 import { searchSurahs } from '../../utils/memorisation/searchSurahs';
 
 const MODES = ['juz', 'surahs'];
-const JUZ_OPTIONS = JUZ_NUMBERS.map((juz) => ({ value: juz, label: String(juz) })).reverse();
 
 function JuzChoices({ juzNumbers, onChange }) {
     const { t } = useTranslation();
     const hasAll = juzNumbers.length === JUZ_NUMBERS.length;
     return (
         <>
-            <ChipField
-                label={t('memorisation.starting.wholeJuz')}
-                options={JUZ_OPTIONS}
-                value={juzNumbers}
-                onChange={onChange}
-                isMultiple
-            />
+            <Card>
+                <AppText variant="captionStrong">{t('memorisation.starting.wholeJuz')}</AppText>
+                <Row gap="none" isWrapping role="group" aria-label={t('memorisation.starting.wholeJuz')}>
+                    {[...JUZ_NUMBERS].reverse().map((juz) => (
+                        <GridCell
+                            key={juz}
+                            number={juz}
+                            label={String(juz)}
+                            isSelected={juzNumbers.includes(juz)}
+                            onPress={() => onChange(toggleItem(juzNumbers, juz))}
+                            {...VERSE_STATUS_STYLES[juzNumbers.includes(juz) ? 'verified' : 'not_started']}
+                        />
+                    ))}
+                </Row>
+            </Card>
             <Button
                 label={t(hasAll ? 'common.selectNone' : 'common.selectAll')}
                 variant="plain"
@@ -115,7 +126,7 @@ export default function StartingRecordScreen({ route, navigation }) {
                 record && (
                     <SubmitFooter
                         action={saving}
-                        label={t('memorisation.starting.save', {
+                        label={t(editedRecord ? 'memorisation.starting.save' : 'common.save', {
                             count: [...mapStartingVerses(record).values()].flat().length,
                         })}
                         disabled={!editedRecord}

@@ -33,7 +33,7 @@ export const METRICS = {
     }),
     memorisation: defineMetric({
         key: 'memorisation',
-        tone: 'blue',
+        tone: 'green',
         defaultGrouping: 'student',
         mainColumn: defineCountColumn('versesVerified'),
     }),

@@ -17,7 +17,12 @@ export function listSetupSteps({ institution, classes, hasRegister, now }) {
     return [
         { key: 'class', route: 'ClassEditor', isDone: hasClass },
         { key: 'students', route: 'RosterImport', params, isDone: hasStudents },
-        { key: 'teachers', route: 'InviteEditor', params, isDone: hasTeacher },
+        {
+            key: 'teachers',
+            route: 'InviteEditor',
+            params: { ...params, role: 'teacher' },
+            isDone: hasTeacher,
+        },
         { key: 'timetable', route: 'Timetable', isDone: Boolean(institution.timetableLastDay) },
         { key: 'register', route: 'Classes', isDone: false },
     ];

@@ -7,7 +7,7 @@ export default [
         route: 'PathEnrolment',
         userId: 'teacher',
         path: `paths/${PATH.id}/${STUDENT_ID}`,
-        expectedText: 'Take off this path',
+        expectedText: 'Remove from this path',
     },
     { route: 'PathEditor', userId: 'admin', path: 'edit-path', expectedText: 'Add a step' },
     { route: 'MyPath', userId: 'student', path: `my-paths/${PATH.id}`, expectedText: '1 of 3 steps done' },

@@ -10,7 +10,7 @@ export default [
     defineAdminRow('StudentEditor', 'edit-student', 'Save and add another'),
     defineAdminRow('MemberDetails', 'people/members/teacher', 'Classes taught'),
     defineAdminRow('ClassEditor', `edit-class/${CLASS_ID}`, 'Minutes until late'),
-    defineAdminRow('MoveStudents', `classes/${CLASS_ID}/move`, 'Choose students to move'),
+    defineAdminRow('MoveStudents', `classes/${CLASS_ID}/move`, 'Create another class first'),
     defineAdminRow('Invites', 'invites', 'No open codes'),
     defineAdminRow('InviteEditor', 'new-invite', 'Number of uses'),
     defineAdminRow('CodeSlips', `code-slips/${CLASS_ID}`, 'Print 2 slips'),
