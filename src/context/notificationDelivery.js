@@ -1,15 +1,12 @@
+import { runSerially } from '@rehal/functions/domain/runSerially';
 import { planDelivery } from '../utils/notifications/planDelivery';
 import { updateNotificationState, useNotificationStore } from './notificationStore';
 
 // Each reminder that this process has given to the gateway, as JSON.
 let scheduledReminders = new Set();
-let lastOperation = Promise.resolve();
 
-/** Overlapping operations would each see a notice as unhandled. */
-function runSerially(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-}
+// Overlapping operations would each see a notice as unhandled.
+const QUEUE_KEY = 'notifications';
 
 async function scheduleChanged(pushGateway, notifications) {
     const previousReminders = scheduledReminders;
@@ -30,7 +27,7 @@ async function scheduleChanged(pushGateway, notifications) {
  * alarms on a force stop, and makes exact only those that are set after the alarm permission is granted.
  */
 export function deliverNotifications(pushGateway, { hasPermission, reschedulesAll = false }) {
-    return runSerially(async () => {
+    return runSerially(QUEUE_KEY, async () => {
         const { userId, snapshots, preferences, log } = useNotificationStore.getState();
         const plan = planDelivery({
             snapshots: Object.values(snapshots),
@@ -48,7 +45,7 @@ export function deliverNotifications(pushGateway, { hasPermission, reschedulesAl
 
 /** Gives the device's notifications to `userId`, or to nobody if it is null, cancelling another login's. */
 export function setNotificationUser({ pushGateway, backgroundTask }, userId) {
-    return runSerially(async () => {
+    return runSerially(QUEUE_KEY, async () => {
         if (useNotificationStore.getState().userId === userId) return;
         scheduledReminders.clear();
         await Promise.all([pushGateway.cancelAll(), backgroundTask?.unregister()]);

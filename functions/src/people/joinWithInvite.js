@@ -11,7 +11,7 @@ import { toSearchKey } from '../domain/text.js';
 import { applyInvite } from './inviteEffects.js';
 import { isExcludedFromInvite } from './invites.js';
 import { lookUpInvite } from './lookUpInvite.js';
-import { runSerially } from './runSerially.js';
+import { runSerially } from '../domain/runSerially.js';
 import { savePeople } from './savePeople.js';
 
 function requireRedeemable(invite, { user, membership, now }) {
