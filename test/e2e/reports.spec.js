@@ -39,7 +39,7 @@ test('the Dashboard follows a session from its start to its absentees', async ({
 
     await register.markStudent(classroom.students[0].studentId, 'present');
     await register.call('endSession');
-    await expect(admin.getText('1 of 2 · 1 of 1 register')).toBeVisible();
+    await expect(admin.getText('1 of 2\n1 of 1 register')).toBeVisible();
     // An Arabic name in an English sentence is wrapped in bidi isolates.
     await expect(admin.getButton(`Call the guardian of \u200E\u2068${ARABIC_NAME}\u2069`)).toBeVisible();
 });

@@ -22,7 +22,7 @@ function renderDashboard(records, calls) {
 test('shows today’s attendance and how many registers are in', async () => {
     await renderDashboard();
     expect(screen.getByText('67%')).toBeOnTheScreen();
-    expect(screen.getByText('2 of 3 · 1 of 2 registers')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 3\n1 of 2 registers')).toBeOnTheScreen();
 });
 
 test('shows a dash, not 0%, before the first register of the day', async () => {
@@ -142,7 +142,7 @@ describe('reopened while the server does not answer', () => {
     test('shows the figures saved earlier today', async () => {
         await renderDashboard();
         await reopenDashboard(MINUTE_MS);
-        expect(screen.getByText('2 of 3 · 1 of 2 registers')).toBeOnTheScreen();
+        expect(screen.getByText('2 of 3\n1 of 2 registers')).toBeOnTheScreen();
     });
 
     test('does not flag a register that fell due since', async () => {

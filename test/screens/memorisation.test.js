@@ -1,6 +1,7 @@
 import { updateSurahEntry } from '@rehal/functions/domain/memorisation/summary';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import QURAN_TEXT from '../../src/data/quranText.generated.json';
+import { pressByRole } from './support/interactions';
 import { MULK_RECORDS, PUPIL_PATH, RETURN_TIME } from './support/memorisationRecords';
 import { STUDENT_ID } from './support/records';
 import { answerDialog, flushUpdates, renderApp, setDeviceState } from './support/renderApp';
@@ -250,7 +251,7 @@ describe('class progress', () => {
 
     test('lists who has not been heard lately', async () => {
         await renderTeacher('review/class-progress');
-        await pressText('Not heard lately');
+        await pressByRole('radio', 'Not heard lately');
         expect(screen.getByText('Bilal Osman')).toBeOnTheScreen();
         expect(screen.queryByText('Maryam Khan')).toBeNull();
     });

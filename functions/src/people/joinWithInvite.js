@@ -7,11 +7,11 @@ import { getHigherRole, holdsStudent } from '../domain/people/access.js';
 import { buildMembership } from '../domain/people/records.js';
 import { canRejoinWith } from '../domain/people/removal.js';
 import { codeInputSchema, joinWithInviteSchema } from '../domain/people/schemas.js';
+import { runSerially } from '../domain/runSerially.js';
 import { toSearchKey } from '../domain/text.js';
 import { applyInvite } from './inviteEffects.js';
 import { isExcludedFromInvite } from './invites.js';
 import { lookUpInvite } from './lookUpInvite.js';
-import { runSerially } from '../domain/runSerially.js';
 import { savePeople } from './savePeople.js';
 
 function requireRedeemable(invite, { user, membership, now }) {
