@@ -60,6 +60,7 @@ test('a radio keeps the focus when it replaces the list below it', async ({ open
 
 test('Space and Enter each toggle a checkbox once', async ({ openDevice }) => {
     const { school, classId } = await createClassroom();
+    await school.addClass('Qaida 1');
     const { page } = await openDevice({ userId: school.adminId, path: `/classes/${classId}/move` });
     const checkbox = page.getByRole('checkbox', { name: 'Maryam Khan' });
 

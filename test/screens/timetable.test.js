@@ -153,3 +153,12 @@ describe('the import preview', () => {
         expect(screen.getByLabelText('Pasted cells')).toHaveDisplayValue(HEADER);
     });
 });
+
+test('the current month starts at today, and shows earlier days on request', async () => {
+    await renderAdmin('prayer-times');
+    expect(screen.queryByRole('button', { name: /^Wednesday 6 January/ })).toBeNull();
+
+    await pressButton('Show earlier days');
+
+    expect(screen.getByRole('button', { name: /^Wednesday 6 January/ })).toBeOnTheScreen();
+});
