@@ -1,8 +1,6 @@
 // Builds the browser app into dist/, as static files.
-import { exportApp } from './exportApp.mjs';
-import { writeServiceWorker } from './writeServiceWorker.mjs';
+import { exportSite } from './exportSite.mjs';
 
 // Metro's cache would keep the EXPO_PUBLIC_ values of an earlier build.
-exportApp(['--platform', 'web', '--clear']);
-await writeServiceWorker('dist');
+await exportSite('dist', ['--clear']);
 console.log('Exported dist');

@@ -1,9 +1,7 @@
 // Builds the dev entry as a minified site, for the browser tests and the benchmarks.
-import { exportApp } from '../../scripts/exportApp.mjs';
-import { writeServiceWorker } from '../../scripts/writeServiceWorker.mjs';
+import { exportSite } from '../../scripts/exportSite.mjs';
 import { copyPublicFiles } from './lib/publicFiles.mjs';
 
 copyPublicFiles();
-exportApp(['dev', '--platform', 'web']);
-await writeServiceWorker('dev/dist');
+await exportSite('dev/dist', ['dev']);
 console.log('Exported dev/dist');
