@@ -77,3 +77,16 @@ test('a missed register is taken from another time zone, corrected and voided, a
     await expect(teacher.getText('This session was voided')).toBeVisible();
     await expectPoints(0);
 });
+
+test('scrolling a register of 60 reaches its last student', async ({ openDevice }) => {
+    const studentNames = Array.from({ length: 60 }, (_, index) => `Student ${index + 1}`);
+    const { teacherId } = await createClassroom({ studentNames });
+    const teacher = await openDevice({ userId: teacherId });
+    await startSessionOn(teacher, 'Hifz 2');
+    await getRow(teacher, 'Student 1', 'Not marked').hover();
+
+    await expect(async () => {
+        await teacher.page.mouse.wheel(0, 1000);
+        await expect(getRow(teacher, 'Student 60', 'Not marked')).toBeInViewport({ timeout: 200 });
+    }).toPass();
+});

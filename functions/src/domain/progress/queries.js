@@ -16,11 +16,11 @@ export const latestPointsEvents = defineQuery({
     limit: 20,
 });
 
-// A document holds over a year of days, and takes about 1 MB of memory once it is decoded.
+// A document holds over a year of days, so settling a larger page would pass 256 MB of memory.
 export const progressPage = defineQuery({
     collection: 'progress',
     orderBy: [['__name__', 'asc']],
-    limit: 20,
+    limit: 4,
 });
 
 export const classMonthsByClass = defineQuery({
