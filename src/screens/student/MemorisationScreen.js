@@ -18,9 +18,9 @@ import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import SectionHeader from '../../components/common/SectionHeader';
-import SegmentedControl from '../../components/common/SegmentedControl';
 import CurrentSurahs from '../../components/memorisation/CurrentSurahs';
 import JuzGrid from '../../components/memorisation/JuzGrid';
+import ListModeControl from '../../components/memorisation/ListModeControl';
 import QuranCredits from '../../components/memorisation/QuranCredits';
 import QuranTotalCard from '../../components/memorisation/QuranTotalCard';
 import SurahRow from '../../components/memorisation/SurahRow';
@@ -118,15 +118,7 @@ export default function MemorisationScreen({ navigation }) {
                     )}
                     header={
                         <>
-                            <SegmentedControl
-                                label={t('memorisation.list.mode')}
-                                options={MODES.map((value) => ({
-                                    value,
-                                    label: t(`memorisation.list.${value}`),
-                                }))}
-                                value={mode}
-                                onChange={setMode}
-                            />
+                            <ListModeControl modes={MODES} value={mode} onChange={setMode} />
                             {mode === 'juz' ? renderJuzHeader(summary) : renderSurahsHeader(summary)}
                         </>
                     }

@@ -11,9 +11,9 @@ import ListRow from '../../components/common/ListRow';
 import Notice from '../../components/common/Notice';
 import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
-import SegmentedControl from '../../components/common/SegmentedControl';
 import Diary from '../../components/memorisation/Diary';
 import DueRevision from '../../components/memorisation/DueRevision';
+import ListModeControl from '../../components/memorisation/ListModeControl';
 import QuranTotalCard from '../../components/memorisation/QuranTotalCard';
 import SurahRow from '../../components/memorisation/SurahRow';
 import { useMemorisationSummary } from '../../hooks/useMemorisation';
@@ -62,15 +62,7 @@ export default function PupilMemorisationScreen({ route, navigation }) {
             {(summary) => (
                 <>
                     <View style={styles.modeSwitch}>
-                        <SegmentedControl
-                            label={t('memorisation.list.mode')}
-                            options={[
-                                { value: 'diary', label: t('memorisation.diary.title') },
-                                { value: 'surahs', label: t('memorisation.list.surahs') },
-                            ]}
-                            value={mode}
-                            onChange={setMode}
-                        />
+                        <ListModeControl modes={['diary', 'surahs']} value={mode} onChange={setMode} />
                     </View>
                     {mode === 'diary' ? (
                         <Diary studentId={studentId} header={renderHeader(summary)} />

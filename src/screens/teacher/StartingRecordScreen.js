@@ -13,9 +13,9 @@ import Notice from '../../components/common/Notice';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
-import SegmentedControl from '../../components/common/SegmentedControl';
 import SubmitFooter from '../../components/common/SubmitFooter';
 import GridCell from '../../components/memorisation/GridCell';
+import ListModeControl from '../../components/memorisation/ListModeControl';
 import { VERSE_STATUS_STYLES } from '../../components/memorisation/statusStyles';
 import SurahOption from '../../components/memorisation/SurahOption';
 import { showToast } from '../../context/feedbackStore';
@@ -138,15 +138,7 @@ export default function StartingRecordScreen({ route, navigation }) {
             {() => (
                 <>
                     <View style={styles.modeSwitch}>
-                        <SegmentedControl
-                            label={t('memorisation.list.mode')}
-                            options={MODES.map((value) => ({
-                                value,
-                                label: t(`memorisation.list.${value}`),
-                            }))}
-                            value={mode}
-                            onChange={setMode}
-                        />
+                        <ListModeControl modes={MODES} value={mode} onChange={setMode} />
                     </View>
                     {mode === 'juz' ? (
                         <CardList
